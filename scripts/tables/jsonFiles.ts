@@ -7,7 +7,15 @@ export function readJsonFile<T>(...pathSegments: string[]): T {
   return JSON.parse(readFileSync(path.join(...pathSegments), 'utf8'));
 }
 
-/** Writes `entries` as a JSON object under src/assets, sorted by key, one entry a line. */
+/** Writes `json` to `assetPath`, which is relative to src/assets. */
+export function writeJsonAsset(assetPath: string, json: string): void {
+  const outputPath = path.join(ASSET_DIRECTORY, assetPath);
+  mkdirSync(path.dirname(outputPath), {recursive: true});
+  writeFileSync(outputPath, `${json}\n`);
+  console.log(`Wrote src/assets/${assetPath}`);
+}
+
+/** Writes `entries` as a JSON object, sorted by key, one entry a line. */
 export function writeJsonTable(
   assetPath: string,
   entries: [string, unknown][],
@@ -15,8 +23,5 @@ export function writeJsonTable(
   const lines = entries
     .map(([key, value]) => `  ${JSON.stringify(key)}: ${JSON.stringify(value)}`)
     .sort();
-  const outputPath = path.join(ASSET_DIRECTORY, assetPath);
-  mkdirSync(path.dirname(outputPath), {recursive: true});
-  writeFileSync(outputPath, `{\n${lines.join(',\n')}\n}\n`);
-  console.log(`Wrote ${lines.length} entries to src/assets/${assetPath}`);
+  writeJsonAsset(assetPath, `{\n${lines.join(',\n')}\n}`);
 }
