@@ -9,8 +9,8 @@ import {
 } from './pickerDate';
 
 /**
- * Opens the system dialog once per mount. The library's component would reopen
- * it whenever a callback prop changes, discarding the user's selection.
+ * Opens the system dialog once per mount. The library's component would reset
+ * the user's selection to `value` whenever a callback prop changes.
  */
 const AndroidTimePicker: React.FC<TimePickerProps> = ({
   value,
