@@ -38,7 +38,7 @@ const restrictedImports = [
   {
     name: 'react-native',
     importNames: ['I18nManager'],
-    message: 'Read the layout direction from useLanguage().',
+    message: 'Read the layout direction from useLocalization().',
   },
   ...['lodash-es', 'zod'].map(name => ({
     name,

@@ -1,0 +1,29 @@
+import type {Language} from './language';
+
+const ARABIC_SCRIPT_LETTER =
+  /[\u0621-\u064a\u066e-\u06d3\ufb50-\ufdff\ufe70-\ufefc]/;
+const LEFT_TO_RIGHT_LETTER = /[A-Za-z\u00c0-\u02af\u0370-\u052f\u0900-\u1fff]/;
+const URDU_ONLY_LETTER = /[ٹڈڑںھہےکگیپچ]/;
+
+/**
+ * Returns the language whose font and direction suit `text`, judged by its first
+ * letter, or `defaultLanguage` when it has no letter.
+ */
+export function detectTextLanguage(
+  text: string,
+  defaultLanguage: Language,
+): Language {
+  const rtlIndex = text.search(ARABIC_SCRIPT_LETTER);
+  const ltrIndex = text.search(LEFT_TO_RIGHT_LETTER);
+  if (rtlIndex === -1) {
+    return ltrIndex === -1 ? defaultLanguage : 'en';
+  }
+  if (ltrIndex !== -1 && ltrIndex < rtlIndex) {
+    return 'en';
+  }
+  return URDU_ONLY_LETTER.test(text) ? 'ur' : 'ar';
+}
+
+export function hasArabicScript(text: string): boolean {
+  return ARABIC_SCRIPT_LETTER.test(text);
+}
