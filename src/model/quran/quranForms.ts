@@ -1,0 +1,80 @@
+import type {LocalDate} from '../../utils/localDate';
+import {parseNumberInput} from '../../utils/numberParser';
+import {checkFormDate} from '../fieldSchemas';
+import {validateFormRecord, type ValidationResult} from '../recordValidation';
+import type {Bookmark} from './bookmark';
+import {
+  type QuranCycle,
+  quranCycleSchema,
+  type QuranGoal,
+  quranGoalSchema,
+  type QuranGoalUnit,
+  type ReadingFields,
+  readingLogSchema,
+} from './quranRecords';
+
+export interface ReadingFormValues {
+  date: LocalDate;
+  para: number;
+  pages: string;
+}
+
+const readingFieldsSchema = readingLogSchema.pick({
+  date: true,
+  para: true,
+  pages: true,
+});
+
+export function parseReadingForm(
+  values: ReadingFormValues,
+  today: LocalDate,
+  storedDate?: LocalDate,
+): ValidationResult<ReadingFields> {
+  const pages = parseNumberInput(values.pages);
+  return validateFormRecord(
+    readingFieldsSchema,
+    {...values, pages: pages.value},
+    {pages: pages.error, date: checkFormDate(values.date, today, storedDate)},
+  );
+}
+
+export interface QuranGoalFormValues {
+  unit: QuranGoalUnit;
+  dailyTarget: string;
+}
+
+export function parseQuranGoalForm({
+  unit,
+  dailyTarget,
+}: QuranGoalFormValues): ValidationResult<QuranGoal> {
+  const {value, error} = parseNumberInput(dailyTarget);
+  return validateFormRecord(
+    quranGoalSchema,
+    {unit, dailyTarget: value},
+    {dailyTarget: error},
+  );
+}
+
+export interface BookmarkFormValues extends Omit<Bookmark, 'bookmarkAyah'> {
+  ayah: string;
+}
+
+/** An ayah that is blank or not a number is read as absent. */
+export function readFormBookmark({
+  ayah,
+  ...fields
+}: BookmarkFormValues): Bookmark {
+  return {...fields, bookmarkAyah: parseNumberInput(ayah).value ?? null};
+}
+
+export function parseBookmarkForm(
+  values: BookmarkFormValues,
+  cycle: QuranCycle,
+): ValidationResult<QuranCycle> {
+  const {error} = parseNumberInput(values.ayah);
+  return validateFormRecord(
+    quranCycleSchema,
+    {...cycle, ...readFormBookmark(values)},
+    {bookmarkAyah: error === 'validation.required' ? undefined : error},
+  );
+}
