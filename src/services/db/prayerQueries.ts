@@ -1,0 +1,49 @@
+import type {PrayerDayTally} from '../../model/prayer/prayerDayTally';
+import {FARD_PRAYERS, type PrayerLog} from '../../model/prayer/prayerLog';
+import type {DateRange, LocalDate} from '../../utils/localDate';
+import {queryRecords} from './recordStatements';
+import type {SqlDriver} from './SqlDriver';
+
+export interface PrayerQueries {
+  /** One tally for each date that has a log, oldest first. */
+  readPrayerDayTallies(): PrayerDayTally[];
+  /** Ordered by date, then alphabetically by prayer. */
+  readPrayerLogs(range: DateRange): PrayerLog[];
+  /** Missed fard prayers of days up to `today` that are not excused, oldest first. */
+  readMissedPrayerLogs(today: LocalDate, limit: number): PrayerLog[];
+}
+
+const IS_FARD = `prayer IN (${FARD_PRAYERS.map(prayer => `'${prayer}'`).join()})`;
+
+const PRAYER_ORDER = `instr('${FARD_PRAYERS.join()}', prayer)`;
+
+export function createPrayerQueries(driver: SqlDriver): PrayerQueries {
+  return {
+    readPrayerDayTallies: () =>
+      driver.execute<PrayerDayTally>(
+        `SELECT unixepoch(date) / 86400 AS dayNumber,
+           count(*) AS logCount,
+           sum(status <> 'missed' AND ${IS_FARD}) AS prayedCount,
+           sum(status = 'missed' AND ${IS_FARD}) AS missedCount
+         FROM prayerLogs GROUP BY date ORDER BY date`,
+      ),
+
+    readPrayerLogs: ({start, end}) =>
+      queryRecords(
+        driver,
+        'prayerLogs',
+        'WHERE date BETWEEN ? AND ? ORDER BY date, prayer',
+        [start, end],
+      ),
+
+    readMissedPrayerLogs: (today, limit) =>
+      queryRecords(
+        driver,
+        'prayerLogs',
+        `WHERE status = 'missed' AND ${IS_FARD} AND date <= ?
+           AND date NOT IN (SELECT date FROM excusedDays)
+         ORDER BY date, ${PRAYER_ORDER} LIMIT ?`,
+        [today, limit],
+      ),
+  };
+}
