@@ -1,0 +1,38 @@
+export const charity = {
+  title: 'الزكاة والصدقة',
+  yearRecordCount_zero: 'لا سجلات هذا العام',
+  yearRecordCount_one: 'سجل واحد هذا العام',
+  yearRecordCount_two: 'سجلان هذا العام',
+  yearRecordCount_few: '{{count, number}} سجلات هذا العام',
+  yearRecordCount_many: '{{count, number}} سجلًا هذا العام',
+  yearRecordCount_other: '{{count, number}} سجل هذا العام',
+  types: {
+    zakat: 'زكاة',
+    fitrana: 'زكاة الفطر',
+    sadqa: 'صدقة',
+  },
+  typeHints: {
+    zakat: 'واجبة: زكاة المال السنوية.',
+    fitrana: 'واجبة: تُخرَج قبل صلاة العيد.',
+    sadqa: 'تطوّع: كل عطاء سوى الواجب.',
+  },
+  obligations: {
+    obligatory: 'الواجب',
+    voluntary: 'التطوّع',
+  },
+  givenIn: 'عطاء عام {{year}} هـ',
+  emptyYear: 'لا سجلات لهذا العام.',
+  add: 'إضافة سجل',
+  edit: 'تعديل السجل',
+  amount: 'المبلغ',
+  currency: 'العملة',
+  searchCurrency: 'البحث بالاسم أو الرمز',
+  note: 'المستفيد أو ملاحظة',
+  notePlaceholder: 'لمن كان العطاء أو لأي غرض',
+  deleted: 'حُذف السجل',
+  noMatch: 'لا سجلات من هذا النوع بعد.',
+  empty: {
+    title: 'سجل خاص للعطاء',
+    message: 'للزكاة وزكاة الفطر والصدقة، مع مجموع كل عام هجري.',
+  },
+};

@@ -1,0 +1,18 @@
+export const calendar = {
+  title: 'Calendar',
+  editPrayers: 'Edit prayers',
+  noFast: 'No fast recorded',
+  noReading: 'No reading logged',
+  futureDay_one: 'This day is tomorrow.',
+  futureDay_other: 'This day is {{count, number}} days from now.',
+  eids: {
+    eidAlFitr: 'Eid al-Fitr',
+    eidAlAdha: 'Eid al-Adha',
+  },
+  marks: {
+    complete: 'All five',
+    partial: 'Some',
+    excused: 'Excused',
+    eid: 'Eid',
+  },
+};

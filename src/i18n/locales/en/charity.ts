@@ -1,0 +1,35 @@
+export const charity = {
+  title: 'Charity',
+  yearRecordCount_zero: 'Nothing yet this year',
+  yearRecordCount_one: '{{count, number}} record this year',
+  yearRecordCount_other: '{{count, number}} records this year',
+  types: {
+    zakat: 'Zakat',
+    fitrana: 'Fitrana',
+    sadqa: 'Sadqa',
+  },
+  typeHints: {
+    zakat: 'Obligatory: the yearly share of your wealth.',
+    fitrana: 'Obligatory: Zakat al-Fitr, given before the Eid prayer.',
+    sadqa: 'Voluntary: any other giving.',
+  },
+  obligations: {
+    obligatory: 'Obligatory',
+    voluntary: 'Voluntary',
+  },
+  givenIn: 'Given in {{year}} AH',
+  emptyYear: 'Nothing is recorded for this year.',
+  add: 'Add record',
+  edit: 'Edit record',
+  amount: 'Amount',
+  currency: 'Currency',
+  searchCurrency: 'Search by name or code',
+  note: 'Recipient or note',
+  notePlaceholder: 'Who or what it was for',
+  deleted: 'Record deleted',
+  noMatch: 'You have no record of this kind yet.',
+  empty: {
+    title: 'A private record of your giving',
+    message: "Note Zakat, Fitrana and Sadqa, and see each Hijri year's totals.",
+  },
+};

@@ -1,0 +1,21 @@
+export const today = {
+  ramadanDay: 'Ramadan day {{day, number}}',
+  chipHint: 'Changes to the next status',
+  streakUnit_one: 'day streak',
+  streakUnit_other: 'day streak',
+  startStreak: 'Pray all five to begin',
+  yesterdayUnset_one: '{{count, number}} prayer from yesterday is not logged',
+  yesterdayUnset_other:
+    '{{count, number}} prayers from yesterday are not logged',
+  openYesterday: 'Log now',
+  excused: 'Today is excused. Your streak is kept.',
+  yesterdayExcused: 'Yesterday was an excused day.',
+  stillExcused: 'Still excused',
+  ramadanEve: 'Taraweeh is expected to begin tonight.',
+  showTaraweeh: 'Show Taraweeh',
+  differentDate: 'Different date where you live?',
+  adjust: 'Adjust',
+  fasting: 'Fasting today',
+  quran: 'Quran today',
+  newJournalEntry: 'New journal entry',
+};

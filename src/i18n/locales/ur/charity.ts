@@ -1,0 +1,35 @@
+export const charity = {
+  title: 'زکوٰۃ و صدقات',
+  yearRecordCount_zero: 'اس سال ابھی کوئی اندراج نہیں',
+  yearRecordCount_one: 'اس سال {{count, number}} اندراج',
+  yearRecordCount_other: 'اس سال {{count, number}} اندراجات',
+  types: {
+    zakat: 'زکوٰۃ',
+    fitrana: 'فطرانہ',
+    sadqa: 'صدقہ',
+  },
+  typeHints: {
+    zakat: 'فرض: مال کا سالانہ حصہ۔',
+    fitrana: 'واجب: صدقۂ فطر، جو عید کی نماز سے پہلے دیا جاتا ہے۔',
+    sadqa: 'نفلی: اس کے علاوہ ہر خیرات۔',
+  },
+  obligations: {
+    obligatory: 'واجب',
+    voluntary: 'نفلی',
+  },
+  givenIn: '{{year}} ہجری میں ادا کیا',
+  emptyYear: 'اس سال کا کوئی اندراج نہیں۔',
+  add: 'نیا اندراج',
+  edit: 'اندراج میں ترمیم',
+  amount: 'رقم',
+  currency: 'کرنسی',
+  searchCurrency: 'نام یا کوڈ سے تلاش کریں',
+  note: 'وصول کنندہ یا نوٹ',
+  notePlaceholder: 'کسے یا کس مقصد کے لیے دیا',
+  deleted: 'اندراج حذف ہو گیا',
+  noMatch: 'اس قسم کا ابھی کوئی اندراج نہیں۔',
+  empty: {
+    title: 'آپ کی خیرات کا نجی حساب',
+    message: 'زکوٰۃ، فطرانہ اور صدقہ درج کریں اور ہر ہجری سال کا میزان دیکھیں۔',
+  },
+};

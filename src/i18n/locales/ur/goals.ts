@@ -1,0 +1,80 @@
+export const goals = {
+  title: 'اہداف',
+  activeCount_zero: 'کوئی ہدف جاری نہیں',
+  activeCount_one: '{{count, number}} ہدف جاری',
+  activeCount_other: '{{count, number}} اہداف جاری',
+  statuses: {
+    active: 'جاری',
+    completed: 'مکمل',
+    archived: 'محفوظ شدہ',
+  },
+  statusWithCount: '{{label}} ({{goalCount, number}})',
+  categories: {
+    quran: 'قرآن',
+    prayer: 'نماز',
+    charity: 'صدقات',
+    memorisation: 'حفظ',
+    other: 'دیگر',
+  },
+  new: 'نیا ہدف',
+  edit: 'ہدف میں ترمیم',
+  delete: 'یہ ہدف حذف کریں',
+  archive: 'محفوظ شدہ میں رکھیں',
+  restore: 'بحال کریں',
+  target: 'مقدار',
+  unit: 'اکائی',
+  progressSoFar: 'اب تک کی پیش رفت',
+  dueDate: 'آخری تاریخ (اختیاری)',
+  progress: '{{progress, number}}/{{target, number}}',
+  addProgress: 'پیش رفت درج کریں',
+  amountToAdd: 'کتنا اضافہ ہوا',
+  add: 'شامل کریں',
+  remainder: 'باقی سب',
+  noDueDate: 'کوئی آخری تاریخ نہیں',
+  due: '{{date}} تک',
+  daysLeft_zero: 'آج آخری دن',
+  daysLeft_one: '{{count, number}} دن باقی',
+  daysLeft_other: '{{count, number}} دن باقی',
+  overdue: 'آخری تاریخ {{date}} تھی',
+  completedOn: '{{date}} کو مکمل ہوا',
+  reached: 'ہدف پورا ہوا',
+  celebration: {
+    title: 'ہدف مکمل ہوا',
+    message: 'اللہ قبول فرمائے اور استقامت عطا کرے۔',
+  },
+  empty: {
+    active: {
+      title: 'آپ کا اگلا ہدف کیا ہے؟',
+      message: 'ہدف رکھیں اور تھوڑا تھوڑا آگے بڑھیں۔',
+    },
+    completed: {
+      title: 'ابھی کوئی ہدف مکمل نہیں ہوا',
+      message: 'ہدف پورا ہونے پر یہاں آ جاتا ہے۔',
+    },
+    archived: {
+      title: 'کوئی محفوظ شدہ ہدف نہیں',
+      message:
+        'کسی ہدف کو مؤخر کرنا ہو تو یہاں رکھیں، اس کی پیش رفت باقی رہے گی۔',
+    },
+  },
+  suggestions: {
+    title: 'آغاز کے لیے تجاویز',
+    mulk: {
+      title: 'سورۃ الملک حفظ کرنا',
+      unit: 'آیات',
+    },
+    fajr: {
+      title: 'چالیس دن فجر وقت پر پڑھنا',
+      unit: 'دن',
+    },
+    iftar: {
+      title: 'دس افراد کو افطار کرانا',
+      unit: 'افراد',
+    },
+  },
+  undo: {
+    deleted: 'ہدف حذف ہو گیا',
+    archived: 'ہدف محفوظ شدہ میں چلا گیا',
+    restored: 'ہدف بحال ہو گیا',
+  },
+};
