@@ -1,0 +1,59 @@
+import React from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useLocalization} from '../../contexts/LocalizationContext';
+import {usePalette} from '../../contexts/ThemeContext';
+import {radiusScale, spacingScale} from '../../utils/designTokens';
+import AppText from '../AppText';
+import GradientFill from '../Artwork/GradientFill';
+import Hill from '../Artwork/Hill';
+import MosqueScene from '../Artwork/MosqueScene';
+import {layoutStyles} from '../layoutStyles';
+
+const WelcomeBanner: React.FC = () => {
+  const {t} = useLocalization();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.banner, {paddingTop: insets.top + spacingScale.md}]}>
+      <GradientFill startColor="skyStart" endColor="skyEnd" />
+      <View aria-hidden style={layoutStyles.centered}>
+        <View
+          style={[styles.halo, {backgroundColor: palette.brandHighlight}]}
+        />
+        <View>
+          <MosqueScene width={210} />
+        </View>
+      </View>
+      <View style={styles.name}>
+        <Hill shape="centered" color="nearHill" height="100%" />
+        <AppText variant="title" color="onBrand" isCentered>
+          {t('common.appName')}
+        </AppText>
+        <AppText color="onBrand" isCentered>
+          {t('common.tagline')}
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: {flexGrow: 1, justifyContent: 'flex-end'},
+  halo: {
+    position: 'absolute',
+    top: 14,
+    width: 200,
+    height: 200,
+    borderRadius: radiusScale.full,
+    opacity: 0.6,
+  },
+  name: {
+    marginTop: -spacingScale.sm,
+    paddingTop: spacingScale.xl,
+    paddingBottom: spacingScale.xl + radiusScale.sheet,
+  },
+});
+
+export default WelcomeBanner;
