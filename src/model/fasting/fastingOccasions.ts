@@ -7,6 +7,7 @@ import {
 } from '../../utils/hijriDate';
 import {
   type DateRange,
+  DAYS_PER_WEEK,
   getWeekday,
   isDateInRange,
   listDates,
@@ -86,8 +87,8 @@ const WHITE_DAYS = {firstDay: 13, lastDay: 15};
 
 const WEEKDAY_FASTS = {monday: 1, thursday: 4};
 
-/** Covers Ramadan, Eid al-Fitr and the week after them. */
-const WEEKDAY_SEARCH_DAYS = 38;
+/** Ramadan and Eid al-Fitr exclude at most five consecutive occurrences of a weekday. */
+const WEEKDAY_SEARCH_DAYS = 6 * DAYS_PER_WEEK;
 
 /** Lists the occurrences of `fast` around `today`, oldest first, as their consecutive dates. */
 function listOccurrences(
