@@ -23,8 +23,8 @@ export function createPrayerQueries(driver: SqlDriver): PrayerQueries {
       driver.execute<PrayerDayTally>(
         `SELECT unixepoch(date) / 86400 AS dayNumber,
            count(*) AS logCount,
-           sum(status <> 'missed' AND ${IS_FARD}) AS prayedCount,
-           sum(status = 'missed' AND ${IS_FARD}) AS missedCount
+           count(*) FILTER (WHERE status <> 'missed' AND ${IS_FARD}) AS prayedCount,
+           count(*) FILTER (WHERE status = 'missed' AND ${IS_FARD}) AS missedCount
          FROM prayerLogs GROUP BY date ORDER BY date`,
       ),
 
