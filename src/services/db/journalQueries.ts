@@ -3,6 +3,7 @@ import {
   createEntryMatcher,
   type JournalFilter,
 } from '../../model/journal/journalSearch';
+import {MAX_DATE} from '../../utils/localDate';
 import {queryRecords} from './recordStatements';
 import type {SqlDriver} from './SqlDriver';
 
@@ -12,20 +13,25 @@ export interface JournalQueries {
   readJournalEntries(filter: JournalFilter, limit: number): JournalEntry[];
 }
 
-const SEARCH_BATCH_ROW_COUNT = 500;
+const SEARCH_BATCH_ROW_COUNT = 100;
+
+type EntrySortKey = Pick<JournalEntry, 'date' | 'createdAt' | 'id'>;
+
+/** Sorts after every entry: no timestamp reaches the letter z. */
+const END_SORT_KEY: EntrySortKey = {date: MAX_DATE, createdAt: 'z', id: ''};
 
 export function createJournalQueries(driver: SqlDriver): JournalQueries {
-  const readBatch = (
+  const readEntriesBefore = (
+    {date, createdAt, id}: EntrySortKey,
     {category}: JournalFilter,
     limit: number,
-    offset: number,
   ): JournalEntry[] =>
     queryRecords(
       driver,
       'journalEntries',
-      `WHERE category = coalesce(?, category)
-       ORDER BY date DESC, createdAt DESC, id DESC LIMIT ? OFFSET ?`,
-      [category, limit, offset],
+      `WHERE (date, createdAt, id) < (?, ?, ?) AND category = coalesce(?, category)
+       ORDER BY date DESC, createdAt DESC, id DESC LIMIT ?`,
+      [date, createdAt, id, category, limit],
     );
 
   // SQLite folds neither non-ASCII case nor diacritics, so batches are matched here until `limit` is reached.
@@ -35,16 +41,11 @@ export function createJournalQueries(driver: SqlDriver): JournalQueries {
   ): JournalEntry[] => {
     const isMatch = createEntryMatcher(filter.searchText);
     const matches: JournalEntry[] = [];
-    for (
-      let offset = 0;
-      matches.length < limit;
-      offset += SEARCH_BATCH_ROW_COUNT
-    ) {
-      const batch = readBatch(filter, SEARCH_BATCH_ROW_COUNT, offset);
+    let cursor: EntrySortKey | undefined = END_SORT_KEY;
+    while (cursor && matches.length < limit) {
+      const batch = readEntriesBefore(cursor, filter, SEARCH_BATCH_ROW_COUNT);
       matches.push(...batch.filter(isMatch));
-      if (batch.length < SEARCH_BATCH_ROW_COUNT) {
-        break;
-      }
+      cursor = batch.at(-1);
     }
     return matches.slice(0, limit);
   };
@@ -56,7 +57,7 @@ export function createJournalQueries(driver: SqlDriver): JournalQueries {
 
     readJournalEntries: (filter, limit) =>
       filter.searchText.trim() === ''
-        ? readBatch(filter, limit, 0)
+        ? readEntriesBefore(END_SORT_KEY, filter, limit)
         : searchEntries(filter, limit),
   };
 }
