@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import React, {useState} from 'react';
+import React from 'react';
 import {useLocalization} from '../../contexts/LocalizationContext';
 import {useAppSelector} from '../../hooks/useAppStore';
+import {useSelectedDate} from '../../hooks/useSelectedDate';
 import {
   FAST_STATUSES,
   type FastStatus,
@@ -37,7 +38,7 @@ const FastingCalendarCard: React.FC = () => {
   const {t, today} = useLocalization();
   const navigation = useNavigation();
   const fastLogs = useAppSelector(selectFastLogs);
-  const [month, setMonth] = useState(today);
+  const [month, setMonth] = useSelectedDate();
 
   const getAppearance = (date: LocalDate): DayAppearance => {
     const status = findFastLog(fastLogs, date)?.status;

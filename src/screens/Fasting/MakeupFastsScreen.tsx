@@ -17,7 +17,8 @@ import type {RootScreenProps} from '../../types/routes';
 const MakeupFastsScreen: React.FC<RootScreenProps<'MakeupFasts'>> = ({
   navigation,
 }) => {
-  const {t, formatCount, formatGregorianDate, joinDetails} = useLocalization();
+  const {t, today, formatCount, formatGregorianDate, joinDetails} =
+    useLocalization();
   const {entries} = useAppSelector(selectMakeupLedger);
   const priorCount = useAppSelector(
     state => state.settings.priorMakeupFastCount,
@@ -81,6 +82,11 @@ const MakeupFastsScreen: React.FC<RootScreenProps<'MakeupFasts'>> = ({
             icon="fasting"
             title={t('fasting.makeup.emptyTitle')}
             message={t('fasting.makeup.emptyMessage')}
+            action={{
+              label: t('fasting.empty.action'),
+              icon: 'add',
+              onPress: () => navigation.navigate('FastSheet', {date: today}),
+            }}
           />
         }
       />
