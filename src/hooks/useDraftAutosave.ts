@@ -1,5 +1,5 @@
 import {useEffect, useEffectEvent, useRef} from 'react';
-import type {JournalDraft} from '../model/journal/journalEntry';
+import type {JournalDraft, JournalEntry} from '../model/journal/journalEntry';
 import {saveDraft} from '../store/journal/journalThunks';
 import {useAppStateListener} from './useAppStateListener';
 import {useAppDispatch} from './useAppStore';
@@ -13,12 +13,15 @@ interface DraftAutosave {
   stopAutosave(): void;
 }
 
-/** Stores `draft` after each pause in typing and when the app leaves the foreground. Null stores none. */
-export function useDraftAutosave(draft: JournalDraft | null): DraftAutosave {
+/** Stores `draft` after each pause in typing, when the app leaves the foreground and on unmount. */
+export function useDraftAutosave(
+  draft: JournalDraft,
+  entry: JournalEntry | null,
+): DraftAutosave {
   const dispatch = useAppDispatch();
   const isStopped = useRef(false);
   const flushDraft = (): boolean =>
-    isStopped.current || dispatch(saveDraft(draft));
+    isStopped.current || dispatch(saveDraft(draft, entry));
   const flushLatestDraft = useEffectEvent(flushDraft);
 
   useEffect(() => {
@@ -26,7 +29,7 @@ export function useDraftAutosave(draft: JournalDraft | null): DraftAutosave {
     return () => clearTimeout(timer);
   }, [draft]);
 
-  // The journal lock unmounts the editor.
+  // The recovery screen unmounts the editor without a back action.
   useEffect(
     () => () => {
       flushLatestDraft();

@@ -1,7 +1,8 @@
 import isEqual from 'lodash-es/isEqual';
-import type {
-  JournalDraft,
-  JournalEntry,
+import {
+  hasDraftChanges,
+  type JournalDraft,
+  type JournalEntry,
 } from '../../model/journal/journalEntry';
 import type {RecordChange} from '../../model/recordChange';
 import type {Repository} from '../../services/db/Repository';
@@ -48,9 +49,17 @@ export function deleteJournalEntry(previous: JournalEntry): AppThunk<boolean> {
     );
 }
 
-/** A null `next` drops a draft that no longer differs from its entry. */
-export function saveDraft(next: JournalDraft | null): AppThunk<boolean> {
+/** Stores `next`, or drops the draft of `entry` when `next` no longer differs from it. */
+export function saveDraft(
+  next: JournalDraft,
+  entry: JournalEntry | null,
+): AppThunk<boolean> {
   return (dispatch, _getState, {repository}) => {
+    if (!hasDraftChanges(next, entry)) {
+      return dispatch(
+        commitChanges(buildDraftDeletion(repository, next.entryId)),
+      );
+    }
     const previous = readDraft(repository);
     return (
       isEqual(previous, next) ||
