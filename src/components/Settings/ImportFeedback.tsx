@@ -27,7 +27,10 @@ const ImportFeedback: React.FC<ImportFeedbackProps> = ({
         : [t('backup.recordNumber', {position: index + 1})]),
       ...(field === undefined ? [] : [t('backup.fieldName', {field})]),
     ]);
-    return t('backup.rejections.invalidRecord', {location, reason: t(message)});
+    const reason = t(
+      message === 'validation.required' ? 'backup.missingValue' : message,
+    );
+    return t('backup.rejections.invalidRecord', {location, reason});
   };
 
   switch (state.status) {

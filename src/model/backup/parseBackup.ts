@@ -99,7 +99,11 @@ function describeIssue({
 
 function validateBackup(document: unknown): BackupParseResult {
   const schemaVersion = versionSchema.safeParse(document).data?.schemaVersion;
-  if (schemaVersion === undefined) {
+  // Another app's file can have a schemaVersion, but none of this format's lists.
+  if (
+    schemaVersion === undefined ||
+    !UNIQUE_KEYS.some(([section]) => Object.hasOwn(document as object, section))
+  ) {
     return {rejection: {cause: 'notBackup'}};
   }
   if (schemaVersion > BACKUP_SCHEMA_VERSION) {
@@ -109,15 +113,7 @@ function validateBackup(document: unknown): BackupParseResult {
     errorMap: mapIssueToMessage,
   });
   if (!result.success) {
-    // Another app's file can have a schemaVersion, but none of this format's lists.
-    const hasSection = UNIQUE_KEYS.some(([section]) =>
-      Object.hasOwn(document as object, section),
-    );
-    return {
-      rejection: hasSection
-        ? describeIssue(result.error.issues[0])
-        : {cause: 'notBackup'},
-    };
+    return {rejection: describeIssue(result.error.issues[0])};
   }
   const rejection = findDuplicate(result.data) ?? findUnknownCycle(result.data);
   return rejection ? {rejection} : {backup: result.data};

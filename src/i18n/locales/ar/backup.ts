@@ -10,6 +10,7 @@ export const backup = {
   nothingChanged: 'لم يتغيّر شيء.',
   recordNumber: 'السجل {{position, number}}',
   fieldName: 'الحقل «{{field}}»',
+  missingValue: 'تنقص قيمة مطلوبة.',
   confirm: {
     title: 'استيراد هذه النسخة؟',
     message: 'ستحلّ محلّ كل السجلات والإعدادات الموجودة الآن على هذا الهاتف.',

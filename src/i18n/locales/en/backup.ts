@@ -11,6 +11,7 @@ export const backup = {
   nothingChanged: 'Nothing was changed.',
   recordNumber: 'record {{position, number}}',
   fieldName: 'field “{{field}}”',
+  missingValue: 'A required value is missing.',
   confirm: {
     title: 'Import this backup?',
     message:

@@ -11,6 +11,7 @@ export const backup = {
   nothingChanged: 'کچھ تبدیل نہیں ہوا۔',
   recordNumber: 'اندراج {{position, number}}',
   fieldName: 'خانہ «{{field}}»',
+  missingValue: 'ضروری معلومات موجود نہیں۔',
   confirm: {
     title: 'یہ بیک اپ امپورٹ کریں؟',
     message: 'یہ اس فون کے موجودہ تمام اندراجات اور ترتیبات کی جگہ لے لے گا۔',
