@@ -2,7 +2,7 @@ import type {LocalDate} from '../../utils/localDate';
 import {parseNumberInput} from '../../utils/numberParser';
 import {checkFormDate} from '../fieldSchemas';
 import {validateFormRecord, type ValidationResult} from '../recordValidation';
-import type {Bookmark} from './bookmark';
+import {type Bookmark, checkBookmark, findBookmarkPara} from './bookmark';
 import {
   type QuranCycle,
   quranCycleSchema,
@@ -65,6 +65,21 @@ export function readFormBookmark({
   ...fields
 }: BookmarkFormValues): Bookmark {
   return {...fields, bookmarkAyah: parseNumberInput(ayah).value ?? null};
+}
+
+/**
+ * Returns the para of the form's surah and ayah, which is `chosenPara` where that
+ * fits. Without a surah, or with an ayah that it lacks, the form's para stays.
+ */
+export function findLocationPara(
+  values: BookmarkFormValues,
+  chosenPara: number,
+): number {
+  const bookmark = {...readFormBookmark(values), bookmarkPara: chosenPara};
+  return values.bookmarkSurah === null ||
+    checkBookmark(bookmark) === 'validation.ayahOutOfRange'
+    ? values.bookmarkPara
+    : findBookmarkPara(bookmark);
 }
 
 export function parseBookmarkForm(

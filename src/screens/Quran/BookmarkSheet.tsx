@@ -11,22 +11,16 @@ import {useLocalization} from '../../contexts/LocalizationContext';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {useCommitAndClose} from '../../hooks/useCommitAndClose';
 import {useForm} from '../../hooks/useForm';
-import {
-  type Bookmark,
-  findBookmarkPara,
-  moveBookmark,
-} from '../../model/quran/bookmark';
+import {type Bookmark, moveBookmark} from '../../model/quran/bookmark';
 import {
   type BookmarkFormValues,
+  findLocationPara,
   parseBookmarkForm,
   readFormBookmark,
 } from '../../model/quran/quranForms';
 import {createQuranCycle} from '../../model/quran/quranRecords';
-import {
-  getAyahCount,
-  getSurahName,
-  searchSurahs,
-} from '../../model/quran/quranTables';
+import {getAyahCount, getSurahName} from '../../model/quran/quranTables';
+import {searchSurahs} from '../../model/quran/surahSearch';
 import {updateCurrentCycle} from '../../store/quran/cycleThunks';
 import {selectCurrentCycle} from '../../store/quran/quranSelectors';
 
@@ -35,6 +29,8 @@ const BookmarkSheet: React.FC = () => {
   const commitAndClose = useCommitAndClose();
   const cycle = useAppSelector(selectCurrentCycle) ?? createQuranCycle(today);
   const [isChoosingSurah, setIsChoosingSurah] = useState(false);
+  // Kept apart from the form's para, which follows each digit of a partly typed ayah.
+  const [chosenPara, setChosenPara] = useState(cycle.bookmarkPara);
 
   const toFormValues = ({
     bookmarkPara,
@@ -54,8 +50,13 @@ const BookmarkSheet: React.FC = () => {
   const changeLocation = (fields: Partial<BookmarkFormValues>): void =>
     setValues({
       ...fields,
-      bookmarkPara: findBookmarkPara(readFormBookmark({...values, ...fields})),
+      bookmarkPara: findLocationPara({...values, ...fields}, chosenPara),
     });
+
+  const handleParaChange = (para: number): void => {
+    setChosenPara(para);
+    setValues(toFormValues(moveBookmark(readFormBookmark(values), para)));
+  };
 
   const handleSurahSelect = (bookmarkSurah: number): void => {
     setIsChoosingSurah(false);
@@ -87,12 +88,7 @@ const BookmarkSheet: React.FC = () => {
       title={t('quran.bookmark.title')}
       isDirty={isDirty}
       actions={<FormActions onSave={saveBookmark} />}>
-      <ParaStepper
-        para={values.bookmarkPara}
-        onChange={para =>
-          setValues(toFormValues(moveBookmark(readFormBookmark(values), para)))
-        }
-      />
+      <ParaStepper para={values.bookmarkPara} onChange={handleParaChange} />
       <LabeledField label={t('quran.bookmark.surah')}>
         <PickerButton
           label={t('quran.bookmark.surah')}
