@@ -1,13 +1,12 @@
 import React from 'react';
 import {View} from 'react-native';
 import {useLocalization} from '../../contexts/LocalizationContext';
-import {useAppDispatch} from '../../hooks/useAppStore';
 import {countCycleDays} from '../../model/quran/quranRecords';
-import {startNewCycle} from '../../store/quran/cycleThunks';
 import type {LocalDate} from '../../utils/localDate';
 import ActionButton from '../ActionButton';
 import AppText from '../AppText';
 import BrandCard from '../BrandCard';
+import {useCycleStarter} from './useCycleStarter';
 
 interface CompletedCycleCardProps {
   startedAt: LocalDate;
@@ -19,7 +18,7 @@ const CompletedCycleCard: React.FC<CompletedCycleCardProps> = ({
   completedAt,
 }) => {
   const {t, formatGregorianDate, joinDetails} = useLocalization();
-  const dispatch = useAppDispatch();
+  const startCycle = useCycleStarter();
 
   return (
     <BrandCard>
@@ -39,7 +38,7 @@ const CompletedCycleCard: React.FC<CompletedCycleCardProps> = ({
       <ActionButton
         label={t('quran.khatm.startNew')}
         variant="gold"
-        onPress={() => dispatch(startNewCycle())}
+        onPress={startCycle}
       />
     </BrandCard>
   );

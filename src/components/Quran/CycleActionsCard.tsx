@@ -1,18 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import React, {useState} from 'react';
 import {useLocalization} from '../../contexts/LocalizationContext';
-import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
+import {useAppSelector} from '../../hooks/useAppStore';
 import {
   countCompleteParas,
   type ParaSummary,
   sumRemainingPages,
 } from '../../model/quran/cycleProgress';
-import {startNewCycle} from '../../store/quran/cycleThunks';
 import {selectCurrentCycle} from '../../store/quran/quranSelectors';
 import ConfirmDialog from '../ConfirmDialog';
 import NavigationRow from '../NavigationRow';
 import RowGroup from '../RowGroup';
 import FinishByRow from './FinishByRow';
+import {useCycleStarter} from './useCycleStarter';
 
 interface CycleActionsCardProps {
   paras: ParaSummary[];
@@ -21,15 +21,15 @@ interface CycleActionsCardProps {
 /** The actions of a cycle that is not complete. */
 const CycleActionsCard: React.FC<CycleActionsCardProps> = ({paras}) => {
   const {t} = useLocalization();
-  const dispatch = useAppDispatch();
+  const startCycle = useCycleStarter();
   const navigation = useNavigation();
   const hasCycle = useAppSelector(state => selectCurrentCycle(state) !== null);
   const [isConfirming, setIsConfirming] = useState(false);
   const remainingPages = sumRemainingPages(paras);
 
-  const startCycle = (): void => {
+  const handleStartConfirm = (): void => {
     setIsConfirming(false);
-    dispatch(startNewCycle());
+    startCycle();
   };
 
   return (
@@ -55,7 +55,7 @@ const CycleActionsCard: React.FC<CycleActionsCardProps> = ({paras}) => {
             completeCount: countCompleteParas(paras),
           })}
           confirmLabel={t('quran.khatm.startNew')}
-          onConfirm={startCycle}
+          onConfirm={handleStartConfirm}
           onCancel={() => setIsConfirming(false)}
         />
       )}
