@@ -2,7 +2,7 @@ import React from 'react';
 import {useLocalization} from '../../contexts/LocalizationContext';
 import {useCommitAndClose} from '../../hooks/useCommitAndClose';
 import {useForm} from '../../hooks/useForm';
-import {summarizeParas} from '../../model/quran/cycleProgress';
+import {UNREAD_PARAS} from '../../model/quran/cycleProgress';
 import {parseReadingForm} from '../../model/quran/quranForms';
 import type {ReadingLog} from '../../model/quran/quranRecords';
 import {deleteReading, updateReading} from '../../store/quran/readingThunks';
@@ -10,13 +10,11 @@ import BottomSheet from '../Layout/BottomSheet';
 import FormActions from '../Layout/FormActions';
 import ReadingFormFields from './ReadingFormFields';
 
-/** The reading may belong to any cycle, so its quick picks refer to whole paras. */
-const UNREAD_PARAS = summarizeParas([], []);
-
 interface EditReadingFormProps {
   reading: ReadingLog;
 }
 
+/** The reading may belong to any cycle, so its quick picks refer to whole paras. */
 const EditReadingForm: React.FC<EditReadingFormProps> = ({reading}) => {
   const {t, today, formatDigits} = useLocalization();
   const commitAndClose = useCommitAndClose();

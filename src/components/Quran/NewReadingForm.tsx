@@ -11,11 +11,16 @@ import {
   splitReading,
 } from '../../model/quran/cycleProgress';
 import {parseReadingForm} from '../../model/quran/quranForms';
-import {suggestPageCount, sumPages} from '../../model/quran/readingProgress';
+import {
+  inferDailyGoal,
+  suggestPageCount,
+  sumPages,
+} from '../../model/quran/readingProgress';
 import {selectCurrentCycle} from '../../store/quran/quranSelectors';
 import BottomSheet from '../Layout/BottomSheet';
 import FormActions from '../Layout/FormActions';
 import SwitchRow from '../SwitchRow';
+import CompletedCycleNotice from './CompletedCycleNotice';
 import ReadingFormFields from './ReadingFormFields';
 import {useDailyProgressText} from './useDailyProgressText';
 
@@ -29,14 +34,18 @@ const NewReadingForm: React.FC<NewReadingFormProps> = ({para}) => {
   const paras = useParaSummaries();
   const recordAndClose = useProgressRecorder(paras);
   const progressText = useDailyProgressText();
-  const initialPara = useAppSelector(
-    state =>
-      para ??
-      findCurrentPara(paras, selectCurrentCycle(state)?.bookmarkPara ?? 1),
-  );
-  const suggestedPages = useAppSelector(({quran}) =>
-    suggestPageCount(quran.recentReadings, quran.goal, initialPara, today),
-  );
+  const cycle = useAppSelector(selectCurrentCycle);
+  const isCycleComplete = Boolean(cycle?.completedAt);
+  const initialPara =
+    para ??
+    (isCycleComplete ? 1 : findCurrentPara(paras, cycle?.bookmarkPara ?? 1));
+  const suggestedPages = useAppSelector(({quran: {goal, recentReadings}}) => {
+    const dailyGoal = goal ?? inferDailyGoal(recentReadings, today);
+    return (
+      dailyGoal &&
+      suggestPageCount(recentReadings, dailyGoal, paras, initialPara, today)
+    );
+  });
   const form = useForm(
     {date: today, para: initialPara, pages: formatDigits(suggestedPages ?? '')},
     values => parseReadingForm(values, today),
@@ -67,6 +76,7 @@ const NewReadingForm: React.FC<NewReadingFormProps> = ({para}) => {
           }
         />
       }>
+      {isCycleComplete && <CompletedCycleNotice />}
       <ReadingFormFields form={form} paras={paras}>
         {finishedParas.length > 0 && (
           <View>

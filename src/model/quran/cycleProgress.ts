@@ -45,6 +45,8 @@ export function summarizeParas(
   });
 }
 
+export const UNREAD_PARAS = summarizeParas([], []);
+
 export function sumRemainingPages(paras: ParaSummary[]): number {
   return sumDecimals(paras.map(summary => summary.remainingPages));
 }

@@ -8,8 +8,13 @@ import {
   MAX_DATE,
   shiftDate,
 } from '../../utils/localDate';
+import {
+  type ParaSummary,
+  sumRemainingPages,
+  UNREAD_PARAS,
+} from './cycleProgress';
 import type {QuranGoal, QuranGoalUnit, ReadingFields} from './quranRecords';
-import {getPara, MUSHAF_PAGE_COUNT} from './quranTables';
+import {getPara} from './quranTables';
 
 export const PACE_DAY_COUNT = 14;
 
@@ -18,43 +23,70 @@ export function sumPages(readings: ReadingFields[]): number {
 }
 
 /** In paras, a reading counts as its pages divided by its para's page count. */
+function sumDayReadings(
+  readings: ReadingFields[],
+  unit: QuranGoalUnit,
+  date: LocalDate,
+): number {
+  const dayReadings = readings.filter(reading => reading.date === date);
+  return unit === 'pages'
+    ? sumPages(dayReadings)
+    : sumBy(dayReadings, ({para, pages}) => pages / getPara(para).pageCount);
+}
+
 export function calculateDailyProgress(
   readings: ReadingFields[],
   unit: QuranGoalUnit,
   today: LocalDate,
 ): number {
-  const todayReadings = readings.filter(reading => reading.date === today);
-  return unit === 'pages'
-    ? sumPages(todayReadings)
-    : roundToHundredths(
-        sumBy(
-          todayReadings,
-          ({para, pages}) => pages / getPara(para).pageCount,
-        ),
-      );
+  return roundToHundredths(sumDayReadings(readings, unit, today));
+}
+
+/** Returns the pages of the last reading day before `today` as a goal. `readings` is ordered by date. */
+export function inferDailyGoal(
+  readings: ReadingFields[],
+  today: LocalDate,
+): QuranGoal | null {
+  const lastDate = readings.filter(({date}) => date < today).at(-1)?.date;
+  return lastDate
+    ? {unit: 'pages', dailyTarget: sumDayReadings(readings, 'pages', lastDate)}
+    : null;
+}
+
+/** Returns the remaining pages of `paras`, taken in order, that add up to `paraCount` paras. */
+function convertParasToPages(paraCount: number, paras: ParaSummary[]): number {
+  let remainingParaCount = paraCount;
+  let totalPages = 0;
+  for (const {pageCount, remainingPages} of paras) {
+    const pages = Math.min(remainingPages, remainingParaCount * pageCount);
+    totalPages += pages;
+    remainingParaCount -= pages / pageCount;
+  }
+  return totalPages;
 }
 
 /**
  * Returns the pages that a new reading of `para` starts with: the rest of the daily
- * goal, the whole goal once it is met, or without a goal the last reading's pages.
+ * goal, or the whole goal once it is met, and no more than remain from `para` on.
  */
 export function suggestPageCount(
   readings: ReadingFields[],
-  goal: QuranGoal | null,
+  {unit, dailyTarget}: QuranGoal,
+  paras: ParaSummary[],
   para: number,
   today: LocalDate,
-): number | null {
-  if (!goal) {
-    return readings.at(-1)?.pages ?? null;
-  }
-  const shortfall =
-    goal.dailyTarget - calculateDailyProgress(readings, goal.unit, today);
-  const pagesPerUnit = goal.unit === 'paras' ? getPara(para).pageCount : 1;
-  return Math.min(
-    roundToHundredths(
-      (shortfall > 0 ? shortfall : goal.dailyTarget) * pagesPerUnit,
-    ),
-    MUSHAF_PAGE_COUNT,
+): number {
+  const isGoalMet =
+    calculateDailyProgress(readings, unit, today) >= dailyTarget;
+  const shortfall = isGoalMet
+    ? dailyTarget
+    : dailyTarget - sumDayReadings(readings, unit, today);
+  const isRereading = paras[para - 1].remainingPages === 0;
+  const followingParas = (isRereading ? UNREAD_PARAS : paras).slice(para - 1);
+  return roundToHundredths(
+    unit === 'paras'
+      ? convertParasToPages(shortfall, followingParas)
+      : Math.min(shortfall, sumRemainingPages(followingParas)),
   );
 }
 

@@ -93,6 +93,7 @@ export const quran = {
     logRemainderHint: 'يُحتسب في وِرد اليوم',
   },
   reading: {
+    completedCycle: 'اكتملت ختمتك. ابدأ ختمة جديدة لتُحسب فيها هذه التلاوة.',
     edit: 'تعديل التلاوة',
     pages: 'الصفحات المقروءة',
     portion: 'المقدار من الجزء',

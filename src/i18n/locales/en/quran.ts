@@ -70,6 +70,8 @@ export const quran = {
     logRemainderHint: 'Counts towards today',
   },
   reading: {
+    completedCycle:
+      'Your khatm is complete. Start a new one to count this reading towards it.',
     edit: 'Edit reading',
     pages: 'Pages read',
     portion: 'Part of the para',

@@ -70,6 +70,8 @@ export const quran = {
     logRemainderHint: 'آج کی تلاوت میں شمار ہوگا',
   },
   reading: {
+    completedCycle:
+      'آپ کا ختمِ قرآن مکمل ہو چکا ہے۔ نیا ختم شروع کریں تاکہ یہ تلاوت اس میں شمار ہو۔',
     edit: 'تلاوت میں ترمیم',
     pages: 'پڑھے گئے صفحات',
     portion: 'پارے کا حصہ',
