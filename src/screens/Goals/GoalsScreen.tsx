@@ -24,10 +24,16 @@ const GoalsScreen: React.FC = () => {
   const goalsByStatus = useAppSelector(selectGoalsByStatus);
   const [status, setStatus] = useState<GoalStatus>('active');
   const goals = goalsByStatus[status];
+
+  // A new goal is active, so only that list shows it after the save.
+  const openNewGoalSheet = (): void => {
+    setStatus('active');
+    navigation.navigate('GoalSheet', {});
+  };
   const newGoalAction = {
     label: t('goals.new'),
     icon: 'add',
-    onPress: () => navigation.navigate('GoalSheet', {}),
+    onPress: openNewGoalSheet,
   } as const;
 
   const getChipLabel = (value: GoalStatus): string => {
