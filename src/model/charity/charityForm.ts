@@ -1,6 +1,7 @@
+import clamp from 'lodash-es/clamp';
 import type {LocalDate} from '../../utils/localDate';
 import {parseNumberInput} from '../../utils/numberParser';
-import {checkFormDate, trimToNull} from '../fieldSchemas';
+import {checkFormDate, QUANTITY_LIMIT, trimToNull} from '../fieldSchemas';
 import {createRecordId} from '../recordId';
 import {validateFormRecord, type ValidationResult} from '../recordValidation';
 import {
@@ -27,7 +28,8 @@ export function parseCharityForm(
     ...values,
     id: storedRecord?.id ?? createRecordId(),
     obligation: getObligation(values.type),
-    amount: amount.value?.toFixed(2),
+    // Unclamped, `toFixed` writes a magnitude of 1e21 or more with an exponent.
+    amount: clamp(amount.value ?? 0, 0, QUANTITY_LIMIT).toFixed(2),
     note: trimToNull(values.note),
   };
   return validateFormRecord(charityRecordSchema, candidate, {

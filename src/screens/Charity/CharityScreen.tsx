@@ -31,10 +31,16 @@ const CharityScreen: React.FC = () => {
       [filter],
     ),
   );
+
+  // A filter could hide the new record after the save.
+  const openNewRecordSheet = (): void => {
+    setFilter('all');
+    navigation.navigate('CharitySheet', {});
+  };
   const addAction = {
     label: t('charity.add'),
     icon: 'add',
-    onPress: () => navigation.navigate('CharitySheet', {}),
+    onPress: openNewRecordSheet,
   } as const;
 
   if (firstRecordDate === null) {
