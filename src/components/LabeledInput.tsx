@@ -18,7 +18,7 @@ const LabeledInput: React.FC<LabeledInputProps> = ({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <LabeledField label={label} hint={hint} error={error}>
+    <LabeledField label={label} hint={hint} error={error} isActive={isFocused}>
       <AppTextInput
         aria-label={label}
         onFocus={() => setIsFocused(true)}

@@ -1,5 +1,5 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 import {usePalette} from '../contexts/ThemeContext';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {
@@ -13,6 +13,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import type {IconId} from './iconGlyphs';
 import {layoutStyles} from './layoutStyles';
+import RevealedView from './RevealedView';
 import TouchTarget from './TouchTarget';
 
 export interface NoticeProps {
@@ -20,8 +21,9 @@ export interface NoticeProps {
   tone?: Tone;
   icon?: IconId;
   action?: {label: string; onPress(): void};
-  /** Announces the message, as the result of something that the user did. Errors always are. */
+  /** Announces and scrolls to the message, as the result of something that the user did. Errors always are. */
   isAnnounced?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** One line of context on a tinted strip, with an optional action. */
@@ -31,17 +33,20 @@ const Notice: React.FC<NoticeProps> = ({
   icon = tone === 'error' ? 'alert' : 'info',
   action,
   isAnnounced = tone === 'error',
+  style,
 }) => {
   const palette = usePalette();
   const {foreground, container} = tones[tone];
   useAnnouncement(isAnnounced ? message : undefined);
 
   return (
-    <View
+    <RevealedView
+      isRevealed={isAnnounced}
       style={[
         layoutStyles.row,
         styles.notice,
         {backgroundColor: palette[container]},
+        style,
       ]}>
       <Icon id={icon} color={foreground} size={16} />
       <View style={styles.message}>
@@ -59,7 +64,7 @@ const Notice: React.FC<NoticeProps> = ({
           </AppText>
         </TouchTarget>
       )}
-    </View>
+    </RevealedView>
   );
 };
 

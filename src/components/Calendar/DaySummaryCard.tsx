@@ -9,6 +9,7 @@ import Card from '../Card';
 import Divider from '../Divider';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
+import RevealedView from '../RevealedView';
 import SectionHeading from '../SectionHeading';
 import DayFastRow from './DayFastRow';
 import DayPrayerSummary from './DayPrayerSummary';
@@ -52,7 +53,9 @@ const DaySummaryCard: React.FC<DaySummaryCardProps> = ({date}) => {
         </AppText>
       ) : (
         <>
-          <DayPrayerSummary date={date} />
+          <RevealedView key={date} isRevealed={date !== today}>
+            <DayPrayerSummary date={date} />
+          </RevealedView>
           <View>
             <Divider />
             <DayFastRow date={date} />

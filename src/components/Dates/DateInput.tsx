@@ -36,7 +36,7 @@ const DateInput: React.FC<DateInputProps> = ({
   };
 
   return (
-    <LabeledField {...fieldProps}>
+    <LabeledField {...fieldProps} isActive={visibleMonth !== null}>
       <PickerButton
         label={fieldProps.label}
         icon="calendar"

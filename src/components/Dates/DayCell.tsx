@@ -98,7 +98,7 @@ const DayCell: React.FC<DayCellProps> = ({
       {appearance && (
         <View style={[styles.icon, layoutStyles.centered]}>
           {icon && (
-            <Icon id={icon} color={iconColor} size={11} strokeWidth={3.5} />
+            <Icon id={icon} color={iconColor} size={12} strokeWidth={2.6} />
           )}
         </View>
       )}
@@ -109,7 +109,7 @@ const DayCell: React.FC<DayCellProps> = ({
 const styles = StyleSheet.create({
   cell: {flex: 1, borderWidth: 2, borderRadius: radiusScale.input},
   hijriDay: {marginTop: -3},
-  icon: {height: 12, marginTop: -1},
+  icon: {height: 12, marginBottom: 3},
 });
 
 export default DayCell;

@@ -68,7 +68,8 @@ const MonthGrid: React.FC<MonthGridProps> = ({
         onStep={step => onMonthChange(getMonthRange(month, step).start)}>
         <TouchTarget
           accessibilityHint={t('dates.chooseMonth')}
-          onPress={() => setIsChoosingMonth(true)}>
+          onPress={() => setIsChoosingMonth(true)}
+          testID="month-title">
           <View style={[styles.week, layoutStyles.centered]}>
             <AppText
               variant="subheading"

@@ -17,6 +17,7 @@ import FieldError from '../FieldError';
 import LabeledField from '../LabeledField';
 import {layoutStyles} from '../layoutStyles';
 import PickerButton from '../PickerButton';
+import RevealedView from '../RevealedView';
 
 const FIELD_ICONS = {suhoorTime: 'fajr', iftarTime: 'maghrib'} as const;
 
@@ -76,7 +77,9 @@ const FastTimeFields: React.FC<FastTimeFieldsProps> = ({
   );
 
   return (
-    <View style={layoutStyles.stack}>
+    <RevealedView
+      isRevealed={openField !== null || error !== undefined}
+      style={layoutStyles.stack}>
       <View style={layoutStyles.columns}>
         {renderTimeButton('suhoorTime')}
         {renderTimeButton('iftarTime')}
@@ -98,7 +101,7 @@ const FastTimeFields: React.FC<FastTimeFieldsProps> = ({
           onDismiss={() => setOpenField(null)}
         />
       )}
-    </View>
+    </RevealedView>
   );
 };
 

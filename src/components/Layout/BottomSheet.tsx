@@ -1,8 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import React from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacingScale} from '../../utils/designTokens';
 import DiscardGuard from '../DiscardGuard';
+import {layoutStyles} from '../layoutStyles';
+import RevealingScrollView from '../RevealingScrollView';
 import SheetFrame, {type SheetFrameProps} from './SheetFrame';
 import UndoSnackbar from './UndoSnackbar';
 import WriteErrorNotice from './WriteErrorNotice';
@@ -37,12 +39,11 @@ const BottomSheet: React.FC<BottomSheetProps> = ({
 
   return (
     <SheetFrame {...frameProps} onClose={handleSheetClose}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
+      <RevealingScrollView
+        style={layoutStyles.shrink}
         contentContainerStyle={styles.body}>
         {children}
-      </ScrollView>
+      </RevealingScrollView>
       <View style={styles.footer}>
         <WriteErrorNotice />
         {hasUndo && <UndoSnackbar />}
@@ -54,7 +55,6 @@ const BottomSheet: React.FC<BottomSheetProps> = ({
 };
 
 const styles = StyleSheet.create({
-  scrollView: {flexGrow: 0},
   body: {
     gap: spacingScale.lg,
     paddingHorizontal: 20,

@@ -57,11 +57,12 @@ const CelebrationLayout: React.FC<CelebrationLayoutProps> = ({
             <SparkleBurst size={380} />
             <Animated.View style={emblemStyle}>
               <StarEmblem
-                size={260}
+                size={280}
                 fillColor="onBrandAccent"
                 outlineColor="brandHighlight">
                 <GridText
-                  variant="title"
+                  variant="display"
+                  maxFontSizeMultiplier={1}
                   typeface="calligraphy"
                   language="ar"
                   color="sheetHeader">

@@ -1,14 +1,15 @@
 import React from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {spacingScale} from '../../utils/designTokens';
 import {layoutStyles} from '../layoutStyles';
+import RevealingScrollView from '../RevealingScrollView';
 
 const ScreenScrollView: React.FC<React.PropsWithChildren> = ({children}) => (
-  <ScrollView
-    keyboardShouldPersistTaps="handled"
+  <RevealingScrollView
+    style={layoutStyles.fill}
     contentContainerStyle={[layoutStyles.content, styles.content]}>
     {children}
-  </ScrollView>
+  </RevealingScrollView>
 );
 
 const styles = StyleSheet.create({

@@ -3,6 +3,7 @@ import React from 'react';
 import {useLocalization} from '../../contexts/LocalizationContext';
 import {useAppDispatch, useAppSelector} from '../../hooks/useAppStore';
 import {writeErrorDismissed} from '../../store/feedbackSlice';
+import {elevationStyles} from '../../utils/designTokens';
 import Notice from '../Notice';
 
 /** Reports a failed write on the screen or sheet that has the focus. */
@@ -17,6 +18,7 @@ const WriteErrorNotice: React.FC = () => {
     hasWriteError && (
       <Notice
         tone="error"
+        style={elevationStyles.raised}
         message={t('common.writeFailed')}
         action={{
           label: t('common.dismiss'),
