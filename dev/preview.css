@@ -2,7 +2,7 @@ body {
   display: flex;
   align-items: center;
   justify-content: center;
-  gap: 40px;
+
   height: 100dvh;
   margin: 0;
   overflow: hidden;
@@ -17,6 +17,8 @@ body {
 }
 
 nav {
+  position: absolute;
+  left: calc(50% + 235px);
   display: none;
   flex-direction: column;
   gap: 12px;
@@ -57,7 +59,7 @@ nav a {
   }
 }
 
-@media (min-width: 700px) {
+@media (min-width: 860px) {
   nav {
     display: flex;
   }

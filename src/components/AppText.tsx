@@ -4,6 +4,7 @@ import {useLocalization} from '../contexts/LocalizationContext';
 import {usePalette} from '../contexts/ThemeContext';
 import type {ColorRole, TextVariant} from '../utils/designTokens';
 import {isRtlLanguage, type Language} from '../utils/language';
+import {hasArabicScript} from '../utils/textScript';
 import {getFontMetrics, type TypefaceRole} from '../utils/typefaces';
 
 /** iOS mirrors only an explicit alignment, in which `left` means the start. */
@@ -21,12 +22,14 @@ export interface AppTextProps extends TextProps {
 }
 
 /** Enlarges the text's bounds, outside which Android clips glyphs, without moving the layout. */
-function getOverhangStyle(overhang: number): TextStyle {
+function getOverhangStyle(overhang: number, isTruncated: boolean): TextStyle {
+  // Truncated text is limited to its parent's width, which side padding would use up.
+  const sideOverhang = isTruncated ? 0 : overhang;
   return {
     paddingTop: overhang,
     marginTop: -overhang,
-    paddingHorizontal: overhang,
-    marginHorizontal: -overhang,
+    paddingHorizontal: sideOverhang,
+    marginHorizontal: -sideOverhang,
   };
 }
 
@@ -42,7 +45,16 @@ const AppText: React.FC<AppTextProps> = ({
   const palette = usePalette();
   const {language: uiLanguage} = useLocalization();
   const textLanguage = language ?? uiLanguage;
-  const {overhang, ...font} = getFontMetrics(variant, typeface, textLanguage);
+  // Nastaliq's own digits and Latin letters are too small to stand alone.
+  const isNumeric =
+    typeface === 'prose' &&
+    typeof textProps.children === 'string' &&
+    !hasArabicScript(textProps.children);
+  const {overhang, ...font} = getFontMetrics(
+    variant,
+    isNumeric ? 'numeric' : typeface,
+    textLanguage,
+  );
   const textStyle: TextStyle = {
     ...font,
     color: palette[color],
@@ -53,7 +65,12 @@ const AppText: React.FC<AppTextProps> = ({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[textStyle, overhang > 0 && getOverhangStyle(overhang), style]}
+      style={[
+        textStyle,
+        overhang > 0 &&
+          getOverhangStyle(overhang, textProps.numberOfLines !== undefined),
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -50,7 +50,8 @@ const ConfirmDialog: React.FC<ConfirmDialogProps> = ({
           {direction, backgroundColor: palette.scrim},
         ]}>
         <Card style={styles.card}>
-          <ScrollView contentContainerStyle={layoutStyles.wideStack}>
+          <ScrollView
+            contentContainerStyle={[layoutStyles.wideStack, styles.content]}>
             <IconBadge icon={icon} tone={isDestructive ? 'error' : 'primary'} />
             <AppText role="heading" variant="heading">
               {title}
@@ -83,10 +84,15 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 340,
     maxHeight: '92%',
-    paddingHorizontal: 20,
+    paddingHorizontal: 0,
     paddingVertical: 20,
   },
-  actions: {gap: spacingScale.sm, paddingTop: spacingScale.xs},
+  content: {paddingHorizontal: 20},
+  actions: {
+    gap: spacingScale.sm,
+    paddingTop: spacingScale.xs,
+    paddingHorizontal: 20,
+  },
 });
 
 export default ConfirmDialog;

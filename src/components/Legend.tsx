@@ -24,7 +24,7 @@ const Legend: React.FC<LegendProps> = ({items}) => {
       {items.map(({label, color, icon}) => (
         <View key={label} style={styles.item}>
           {icon ? (
-            <Icon id={icon} color={color} size={12} strokeWidth={3} />
+            <Icon id={icon} color={color} size={12} strokeWidth={2.6} />
           ) : (
             <View style={[styles.dot, {backgroundColor: palette[color]}]} />
           )}

@@ -22,7 +22,7 @@ const SegmentedControl = <Value extends string | number>({
         const isSelected = option.value === value;
         return (
           <TouchTarget
-            key={option.value}
+            key={option.label}
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}

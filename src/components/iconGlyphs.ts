@@ -29,7 +29,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import MoonStar from 'lucide-react-native/icons/moon-star';
-import Mosque from 'lucide-react-native/icons/mosque';
+
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Pause from 'lucide-react-native/icons/pause';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -49,6 +49,8 @@ import Target from 'lucide-react-native/icons/target';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Upload from 'lucide-react-native/icons/upload';
 import X from 'lucide-react-native/icons/x';
+
+import DomeGlyph from './Artwork/DomeGlyph';
 
 export const ICON_GLYPHS = {
   add: Plus,
@@ -89,7 +91,7 @@ export const ICON_GLYPHS = {
   next: ChevronRight,
   partial: Circle,
   phone: Smartphone,
-  prayer: Mosque,
+  prayer: DomeGlyph,
   previous: ChevronLeft,
   privacy: ShieldCheck,
   quran: BookOpen,

@@ -11,7 +11,7 @@ import {useLocalization} from '../contexts/LocalizationContext';
 import {useAppSelector} from '../hooks/useAppStore';
 import {useSelectedDate} from '../hooks/useSelectedDate';
 import {getNonFastingDay} from '../model/fasting/fastingOccasions';
-import {findTally} from '../model/prayer/prayerDayTally';
+import {findTally, type PrayerDayTally} from '../model/prayer/prayerDayTally';
 import {FARD_PRAYERS} from '../model/prayer/prayerLog';
 import {selectPrayerHistory} from '../store/prayer/prayerSelectors';
 import {type LocalDate, toDayNumber} from '../utils/localDate';
@@ -19,11 +19,22 @@ import {type LocalDate, toDayNumber} from '../utils/localDate';
 const DAY_MARKS = {
   complete: {icon: 'check', color: 'primary'},
   partial: {icon: 'partial', color: 'primary'},
+  missed: {icon: 'close', color: 'error'},
   excused: {icon: 'excused', color: 'info'},
   eid: {icon: 'witr', color: 'accent'},
 } as const;
 
 type DayMark = keyof typeof DAY_MARKS;
+
+function getPrayerMark({
+  prayedCount,
+  missedCount,
+}: PrayerDayTally): DayMark | null {
+  if (prayedCount === 0) {
+    return missedCount > 0 ? 'missed' : null;
+  }
+  return prayedCount === FARD_PRAYERS.length ? 'complete' : 'partial';
+}
 
 const CalendarScreen: React.FC = () => {
   const {t, today, hijriOffset, formatList} = useLocalization();
@@ -32,18 +43,17 @@ const CalendarScreen: React.FC = () => {
   const [month, setMonth] = useSelectedDate();
 
   const getPrayerAppearance = (date: LocalDate): DayAppearance => {
-    const {prayedCount} = findTally(history.tallies, date);
+    const tally = findTally(history.tallies, date);
     const isExcused = history.excusedDays.has(toDayNumber(date));
-    if (!isExcused && prayedCount === 0) {
+    const mark = isExcused ? 'excused' : getPrayerMark(tally);
+    if (!mark) {
       return {};
     }
-    const prayedMark =
-      prayedCount === FARD_PRAYERS.length ? 'complete' : 'partial';
-    const {icon, color} = DAY_MARKS[isExcused ? 'excused' : prayedMark];
+    const {icon, color} = DAY_MARKS[mark];
     return {
       icon,
       iconColor: color,
-      description: describePrayerDay(t, prayedCount, isExcused),
+      description: describePrayerDay(t, tally.prayedCount, isExcused),
     };
   };
 

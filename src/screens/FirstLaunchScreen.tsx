@@ -82,6 +82,7 @@ const FirstLaunchScreen: React.FC<RootScreenProps<'FirstLaunch'>> = ({
             isCompact
             isBusy={backupImport.state.status === 'busy'}
             onPress={backupImport.startImport}
+            testID="restore-backup"
           />
         ) : (
           <ActionButton

@@ -24,7 +24,7 @@ const lightPalette = {
   scrim: 'rgba(8, 16, 12, 0.56)',
   /** The deep green of gradients, and the content drawn on it in both themes. */
   brandStart: '#0F3F26',
-  brandEnd: '#27702E',
+  brandEnd: '#256B2C',
   onBrand: '#FFFFFF',
   onBrandMuted: '#E1EFE0',
   onBrandAccent: '#F6D782',

@@ -3,6 +3,8 @@ import type {Language} from './language';
 const ARABIC_SCRIPT_LETTER =
   /[\u0621-\u064a\u066e-\u06d3\ufb50-\ufdff\ufe70-\ufefc]/;
 const LEFT_TO_RIGHT_LETTER = /[A-Za-z\u00c0-\u02af\u0370-\u052f\u0900-\u1fff]/;
+/** Letters that Urdu keyboards encode differently, and the short vowels of a quoted text. */
+const ARABIC_ONLY_CHARACTER = /[يكةىه\u064b-\u0652]/;
 const URDU_ONLY_LETTER = /[ٹڈڑںھہےکگیپچ]/;
 
 /**
@@ -21,7 +23,10 @@ export function detectTextLanguage(
   if (ltrIndex !== -1 && ltrIndex < rtlIndex) {
     return 'en';
   }
-  return URDU_ONLY_LETTER.test(text) ? 'ur' : 'ar';
+  const isUrdu =
+    URDU_ONLY_LETTER.test(text) ||
+    (defaultLanguage === 'ur' && !ARABIC_ONLY_CHARACTER.test(text));
+  return isUrdu ? 'ur' : 'ar';
 }
 
 export function hasArabicScript(text: string): boolean {

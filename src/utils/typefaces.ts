@@ -39,8 +39,8 @@ const nastaliq: Typeface = {
     semibold: 'NotoNastaliqUrdu-Bold',
     bold: 'NotoNastaliqUrdu-Bold',
   },
-  sizeRatio: 1,
-  lineHeightRatio: 2.15,
+  sizeRatio: 1.06,
+  lineHeightRatio: 2.05,
   overhangRatio: 0.5,
 };
 

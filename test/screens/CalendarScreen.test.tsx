@@ -147,3 +147,14 @@ it('pages months without reading the database', async () => {
   expect(getDayCell(/^Tuesday, 1 Dec/)).toHaveAccessibleName(/5 of 5 prayed$/);
   expect(executeSpy).not.toHaveBeenCalled();
 });
+
+it('tells a day of missed prayers apart from a day without logs', async () => {
+  await renderCalendar({
+    today: '2027-01-10',
+    records: {
+      prayerLogs: [buildPrayerLog({date: '2027-01-05', status: 'missed'})],
+    },
+  });
+
+  expect(getDayCell(/^Tuesday, 5 Jan/)).toHaveAccessibleName(/0 of 5 prayed$/);
+});

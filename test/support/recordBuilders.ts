@@ -121,3 +121,8 @@ export function buildCharityRecord({type = 'sadqa', ...fields} = {}) {
     ...fields,
   };
 }
+
+/** One fast with `fields` on each date from `start` to `end`. */
+export function buildFastLogs(start, end, fields = {}) {
+  return listDates({start, end}).map(date => buildFastLog({date, ...fields}));
+}

@@ -1,8 +1,10 @@
 import React from 'react';
 import {type DimensionValue, StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
+import {useLocalization} from '../../contexts/LocalizationContext';
 import {usePalette} from '../../contexts/ThemeContext';
 import type {ColorRole} from '../../utils/designTokens';
+import {layoutStyles} from '../layoutStyles';
 
 /** Outlines in a 390 × 90 view box. */
 const HILL_PATHS = {
@@ -20,8 +22,14 @@ interface HillProps {
 /** A hill along the bottom edge of its parent, stretched to the parent's width. */
 const Hill: React.FC<HillProps> = ({shape, color, height}) => {
   const palette = usePalette();
+  const {direction} = useLocalization();
   return (
-    <View style={[styles.hill, {height}]}>
+    <View
+      style={[
+        styles.hill,
+        {height},
+        direction === 'rtl' && layoutStyles.mirrored,
+      ]}>
       <Svg
         width="100%"
         height="100%"

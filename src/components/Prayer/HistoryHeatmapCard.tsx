@@ -29,14 +29,14 @@ const HistoryHeatmapCard: React.FC = () => {
   const [monthOffset, setMonthOffset] = useState(0);
 
   const start = getMonthRange(today, monthOffset + 1 - PAGE_MONTH_COUNT).start;
-  const end = getMonthRange(today, monthOffset).end;
+  const end = monthOffset === 0 ? today : getMonthRange(today, monthOffset).end;
   const weeks = useMemo(
     () => listWeeks({start, end}, getFirstWeekday(language)),
     [start, end, language],
   );
 
   const getCellValue = (date: LocalDate): number | 'excused' | null => {
-    if (date > today || !isDateInRange(date, {start, end})) {
+    if (!isDateInRange(date, {start, end})) {
       return null;
     }
     return history.excusedDays.has(toDayNumber(date))

@@ -95,7 +95,7 @@ const PrayerBarChart: React.FC<PrayerBarChartProps> = ({dayCount}) => {
             yAxisExtraHeight={0}
             yAxisThickness={0}
             xAxisThickness={0}
-            hideYAxisText
+
             hideRules
             disableScroll
             disablePress

@@ -18,7 +18,7 @@ import BrandCard from '../BrandCard';
 import Icon from '../Icon';
 import {layoutStyles} from '../layoutStyles';
 
-const ORNAMENT_SIZE = 190;
+const ORNAMENT_SIZE = 164;
 
 const BookmarkCard: React.FC = () => {
   const {t, language, joinDetails} = useLocalization();
@@ -69,7 +69,7 @@ const BookmarkCard: React.FC = () => {
               height={ORNAMENT_SIZE}
               viewBox={STAR_VIEW_BOX}
               style={styles.stars}>
-              {[32, 41, 49].map(radius => (
+              {[38, 49].map(radius => (
                 <Polygon
                   key={radius}
                   points={getStarPoints(radius)}
@@ -81,7 +81,7 @@ const BookmarkCard: React.FC = () => {
             </Svg>
           </View>
           <AppText
-            variant="heading"
+            variant={surah ? 'title' : 'heading'}
             typeface="calligraphy"
             language="ar"
             color="onBrand"

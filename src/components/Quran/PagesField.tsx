@@ -6,10 +6,11 @@ import type {TranslationKey} from '../../i18n/translationKey';
 import type {ParaSummary} from '../../model/quran/cycleProgress';
 import {selectQuranGoal} from '../../store/quran/quranSelectors';
 import {parseNumberInput} from '../../utils/numberParser';
-import ChoiceChips from '../ChoiceChips';
+
 import LabeledField from '../LabeledField';
 import LabeledInput from '../LabeledInput';
 import {layoutStyles} from '../layoutStyles';
+import SegmentedControl from '../SegmentedControl';
 
 const PARA_FRACTIONS = [
   {id: 'quarter', fraction: 0.25},
@@ -39,7 +40,7 @@ const PagesField: React.FC<PagesFieldProps> = ({
 
   const quickPicks = (
     <LabeledField label={t('quran.reading.portion')}>
-      <ChoiceChips
+      <SegmentedControl
         accessibilityLabel={t('quran.reading.portion')}
         options={[
           ...PARA_FRACTIONS.map(({id, fraction}) => ({

@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     opacity: 0.6,
   },
   name: {
-    marginTop: -spacingScale.sm,
+    marginTop: -spacingScale.md,
     paddingTop: spacingScale.xl,
     paddingBottom: spacingScale.xl + radiusScale.sheet,
   },

@@ -3,7 +3,7 @@ import React from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLocalization} from '../../contexts/LocalizationContext';
 import {useLocationLabel} from '../../hooks/useLocationLabel';
-import {spacingScale} from '../../utils/designTokens';
+import {MAX_CONTENT_WIDTH, spacingScale} from '../../utils/designTokens';
 import {convertToHijri, HIJRI_MONTH} from '../../utils/hijriDate';
 import AppText from '../AppText';
 import GradientFill from '../Artwork/GradientFill';
@@ -37,21 +37,16 @@ const TodayBanner: React.FC = () => {
   return (
     <View>
       <GradientFill startColor="skyStart" endColor="skyEnd" />
-      <View
-        aria-hidden
-        style={[
-          StyleSheet.absoluteFill,
-          direction === 'rtl' && layoutStyles.mirrored,
-        ]}>
-        <Hill shape="far" color="farHill" height={96} />
+      <View aria-hidden style={StyleSheet.absoluteFill}>
+        <Hill shape="far" color="farHill" height={100} />
+        <View style={styles.mosque}>
+          <View style={direction === 'rtl' && layoutStyles.mirrored}>
+            <MosqueScene width={MOSQUE_WIDTH} />
+          </View>
+        </View>
         <Hill shape="near" color="nearHill" height={96} />
       </View>
       <View style={[layoutStyles.content, styles.content]}>
-        <View
-          aria-hidden
-          style={[styles.mosque, direction === 'rtl' && layoutStyles.mirrored]}>
-          <MosqueScene width={MOSQUE_WIDTH} />
-        </View>
         <View style={styles.text}>
           {locationLabel !== null && (
             <TouchTarget
@@ -106,9 +101,13 @@ const styles = StyleSheet.create({
     paddingEnd: MOSQUE_CLEARANCE,
   },
   mosque: {
-    position: 'absolute',
-    end: 0,
-    bottom: BANNER_OVERLAP + spacingScale.md,
+    flex: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingBottom: BANNER_OVERLAP + spacingScale.md,
   },
 });
 

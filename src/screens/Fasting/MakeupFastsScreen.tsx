@@ -71,7 +71,9 @@ const MakeupFastsScreen: React.FC<RootScreenProps<'MakeupFasts'>> = ({
                 icon="history"
                 badgeTone="accent"
                 title={t('fasting.makeup.prior')}
-                value={formatCount(priorCount)}
+                value={
+                  priorCount > 0 ? formatCount(priorCount) : t('common.notSet')
+                }
                 onPress={() => navigation.navigate('PriorMakeupFastsSheet')}
               />
             </Card>

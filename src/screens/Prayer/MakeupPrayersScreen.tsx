@@ -30,7 +30,7 @@ const MakeupPrayersScreen: React.FC<RootScreenProps<'MakeupPrayers'>> = ({
 
   const renderLog = (log: PrayerLog): React.ReactElement => {
     const name = t(`prayer.names.${log.prayer}`);
-    const dateText = formatRelativeDate(log.date, 'weekday');
+    const dateText = formatRelativeDate(log.date, 'long');
     return (
       <Card hasRows>
         <PreferenceRow

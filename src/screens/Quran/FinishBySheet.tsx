@@ -1,9 +1,10 @@
 import React, {useState} from 'react';
 import ActionButton from '../../components/ActionButton';
-import ChoiceChips from '../../components/ChoiceChips';
+
 import DateInput from '../../components/Dates/DateInput';
 import BottomSheet from '../../components/Layout/BottomSheet';
 import Notice from '../../components/Notice';
+import SegmentedControl from '../../components/SegmentedControl';
 import {useLocalization} from '../../contexts/LocalizationContext';
 import {useAppSelector} from '../../hooks/useAppStore';
 import {useCommitAndClose} from '../../hooks/useCommitAndClose';
@@ -56,7 +57,7 @@ const FinishBySheet: React.FC = () => {
           />
         </>
       }>
-      <ChoiceChips
+      <SegmentedControl
         accessibilityLabel={t('common.quickPicks')}
         options={[
           {

@@ -34,7 +34,7 @@ const ParaSheet: React.FC<RootScreenProps<'ParaSheet'>> = ({
   route,
   navigation,
 }) => {
-  const {t, today, language, joinDetails, formatPercent} = useLocalization();
+  const {t, today, language, formatPercent} = useLocalization();
   const commitAndClose = useCommitAndClose();
   const paras = useParaSummaries();
   const recordAndClose = useProgressRecorder(paras);
@@ -61,14 +61,8 @@ const ParaSheet: React.FC<RootScreenProps<'ParaSheet'>> = ({
 
   return (
     <BottomSheet
-      title={joinDetails([
-        t('quran.paraNumber', {para}),
-        language === 'en' && transliteratedName,
-      ])}
-      subtitle={t('quran.para.pageRange', {
-        firstPage,
-        lastPage: firstPage + pageCount - 1,
-      })}
+      title={t('quran.paraNumber', {para})}
+      subtitle={language === 'en' ? transliteratedName : undefined}
       titleAccessory={
         <AppText
           variant="heading"
@@ -116,7 +110,10 @@ const ParaSheet: React.FC<RootScreenProps<'ParaSheet'>> = ({
         </SectionHeading>
         <ProgressBar fraction={fraction} />
         <AppText variant="caption" color="textMuted">
-          {t('quran.mushafHint')}
+          {t('quran.para.pageRange', {
+            firstPage,
+            lastPage: firstPage + pageCount - 1,
+          })}
         </AppText>
       </View>
       <View>

@@ -14,7 +14,7 @@ import {useLocalization} from '../../contexts/LocalizationContext';
 const CREDITS = ['quran', 'cities', 'names', 'fonts', 'icons'] as const;
 
 const AboutScreen: React.FC = () => {
-  const {t} = useLocalization();
+  const {t, formatDigits} = useLocalization();
 
   return (
     <ScreenLayout title={t('about.title')} hasBackButton>
@@ -34,7 +34,9 @@ const AboutScreen: React.FC = () => {
               {t('about.meaning')}
             </AppText>
             <AppText variant="caption" color="onBrandAccent" isCentered>
-              {t('about.version', {version})}
+              {t('about.version', {
+                version: version.split('.').map(formatDigits).join('.'),
+              })}
             </AppText>
           </View>
         </BrandCard>

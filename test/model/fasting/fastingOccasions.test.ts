@@ -4,8 +4,7 @@ import {
   listUpcomingFasts,
 } from '../../../src/model/fasting/fastingOccasions';
 import {listDates} from '../../../src/utils/localDate';
-import {buildFastLogs} from '../../fixtures/fastLogRanges';
-import {buildFastLog} from '../../support/recordBuilders';
+import {buildFastLog, buildFastLogs} from '../../support/recordBuilders';
 
 function findOccasion(id, today) {
   return listUpcomingFasts(today, 0).find(occasion => occasion.id === id);

@@ -1,6 +1,5 @@
 import {calculateFastingStreak} from '../../../src/model/fasting/fastingStreak';
-import {buildFastLogs} from '../../fixtures/fastLogRanges';
-import {buildFastLog} from '../../support/recordBuilders';
+import {buildFastLog, buildFastLogs} from '../../support/recordBuilders';
 
 it('is 0 without a fast', () => {
   expect(calculateFastingStreak([], '2027-02-10')).toEqual({

@@ -1,7 +1,6 @@
 import {calculateMakeupLedger} from '../../../src/model/fasting/makeupFasts';
 import {parsePriorMakeupCountForm} from '../../../src/model/settings/settings';
-import {buildFastLogs} from '../../fixtures/fastLogRanges';
-import {buildFastLog} from '../../support/recordBuilders';
+import {buildFastLog, buildFastLogs} from '../../support/recordBuilders';
 
 const EXCUSED = {kind: 'ramadan', status: 'excused'};
 const MADE_UP = {kind: 'makeup', status: 'fasted'};

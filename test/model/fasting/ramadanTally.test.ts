@@ -4,8 +4,7 @@ import {
   isCountedInRamadan,
   listEarlierRamadanTallies,
 } from '../../../src/model/fasting/ramadanTally';
-import {buildFastLogs} from '../../fixtures/fastLogRanges';
-import {buildFastLog} from '../../support/recordBuilders';
+import {buildFastLog, buildFastLogs} from '../../support/recordBuilders';
 
 const RAMADAN = {kind: 'ramadan'};
 

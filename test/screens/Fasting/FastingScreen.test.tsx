@@ -1,6 +1,5 @@
 import {screen, within} from '@testing-library/react-native';
-import {buildFastLogs} from '../../fixtures/fastLogRanges';
-import {buildFastLog} from '../../support/recordBuilders';
+import {buildFastLog, buildFastLogs} from '../../support/recordBuilders';
 import {
   changeAppState,
   enterText,

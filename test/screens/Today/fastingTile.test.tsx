@@ -1,6 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildFastLogs} from '../../fixtures/fastLogRanges';
-import {buildFastLog} from '../../support/recordBuilders';
+import {buildFastLog, buildFastLogs} from '../../support/recordBuilders';
 import {pressButton, pressSwitch, renderApp} from '../../support/renderApp';
 
 describe('the fasting switch', () => {

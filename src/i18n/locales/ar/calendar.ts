@@ -16,6 +16,7 @@ export const calendar = {
   marks: {
     complete: 'الصلوات الخمس',
     partial: 'بعضها',
+    missed: 'فائتة',
     excused: 'عذر',
     eid: 'العيد',
   },

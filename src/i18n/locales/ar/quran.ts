@@ -78,7 +78,8 @@ export const quran = {
     duration_other: 'بهذه الوتيرة تكتمل الختمة في {{count, number}} يوم.',
   },
   para: {
-    pageRange: 'الصفحات {{firstPage, number}} – {{lastPage, number}}',
+    pageRange:
+      'الصفحات {{firstPage, number}} – {{lastPage, number}} من المصحف ذي ٦٠٤ صفحات',
     percentRead: '{{percent}} من هذا الجزء',
     markDone: 'تسجيل الإتمام',
     reopen: 'إلغاء الإتمام',

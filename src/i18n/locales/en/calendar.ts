@@ -12,6 +12,7 @@ export const calendar = {
   marks: {
     complete: 'All five',
     partial: 'Some',
+    missed: 'Missed',
     excused: 'Excused',
     eid: 'Eid',
   },

@@ -59,7 +59,8 @@ export const quran = {
     duration_other: 'At this pace a khatm takes {{count, number}} days.',
   },
   para: {
-    pageRange: 'Pages {{firstPage, number}} – {{lastPage, number}}',
+    pageRange:
+      'Pages {{firstPage, number}} – {{lastPage, number}} of the 604-page mushaf',
     percentRead: '{{percent}} of this para',
     markDone: 'Mark done',
     reopen: 'Mark as not done',

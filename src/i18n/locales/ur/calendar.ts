@@ -12,6 +12,7 @@ export const calendar = {
   marks: {
     complete: 'پانچوں نمازیں',
     partial: 'کچھ نمازیں',
+    missed: 'رہ گئیں',
     excused: 'عذر',
     eid: 'عید',
   },

@@ -27,7 +27,7 @@ export const common = {
   increase: '{{name}} بڑھائیں',
   labeledValue: '{{label}}: {{value}}',
   listSeparator: '، ',
-  detailSeparator: ' · ',
+  detailSeparator: '، ',
   percent: '{{percent, number}}%',
   amount: '{{currency}} {{amount}}',
   bestStreak_one: 'ریکارڈ: {{count, number}} دن',

@@ -59,7 +59,8 @@ export const quran = {
     duration_other: 'اس رفتار سے ختمِ قرآن {{count, number}} دن میں ہوگا۔',
   },
   para: {
-    pageRange: 'صفحہ {{firstPage, number}} سے {{lastPage, number}} تک',
+    pageRange:
+      '604 صفحوں والے مصحف میں صفحہ {{firstPage, number}} سے {{lastPage, number}} تک',
     percentRead: 'اس پارے کا {{percent}}',
     markDone: 'مکمل درج کریں',
     reopen: 'نامکمل درج کریں',
