@@ -4,7 +4,7 @@ export const calendar = {
   noFast: 'لم يُسجَّل صيام',
   noReading: 'لم تُسجَّل تلاوة',
   futureDay_zero: 'يحلّ هذا اليوم بعد {{count, number}} يوم.',
-  futureDay_one: 'يحلّ هذا اليوم بعد يوم واحد.',
+  futureDay_one: 'يحلّ هذا اليوم غدًا.',
   futureDay_two: 'يحلّ هذا اليوم بعد يومين.',
   futureDay_few: 'يحلّ هذا اليوم بعد {{count, number}} أيام.',
   futureDay_many: 'يحلّ هذا اليوم بعد {{count, number}} يومًا.',

@@ -17,8 +17,8 @@ export const charity = {
     sadqa: 'تطوّع: كل عطاء سوى الواجب.',
   },
   obligations: {
-    obligatory: 'الواجب',
-    voluntary: 'التطوّع',
+    obligatory: 'واجبة',
+    voluntary: 'تطوّع',
   },
   givenIn: 'عطاء عام {{year}} هـ',
   emptyYear: 'لا سجلات لهذا العام.',

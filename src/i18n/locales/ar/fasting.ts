@@ -18,7 +18,7 @@ export const fasting = {
   notePlaceholder: 'ما يستحق التذكّر من هذا اليوم',
   notCounted:
     'يبعد هذا التاريخ عن رمضان أكثر من يومين، فلن يُحتسب في أيام رمضان.',
-  deleted: 'حُذف سجل الصيام',
+  deleted: 'حُذف اليوم من سجل الصيام',
   ramadanYear: 'رمضان {{year}}',
   tally_zero: '{{fastedCount, number}} من {{count, number}} يوم',
   tally_one: '{{fastedCount, number}} من يوم واحد',
@@ -41,7 +41,7 @@ export const fasting = {
   countAsMakeup: 'احتسابه قضاءً',
   countedAsMakeup: 'احتُسب قضاءً',
   earlierRamadans: 'رمضان في الأعوام السابقة',
-  comingUp: 'مواسم الصيام القادمة',
+  comingUp: 'أيام الصيام القادمة',
   occasions: {
     ramadan: 'رمضان',
     monday: 'يوم الاثنين',

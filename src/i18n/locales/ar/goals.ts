@@ -1,7 +1,7 @@
 export const goals = {
   title: 'الأهداف',
   activeCount_zero: 'لا أهداف جارية',
-  activeCount_one: 'هدف جارٍ',
+  activeCount_one: 'هدف واحد جارٍ',
   activeCount_two: 'هدفان جاريان',
   activeCount_few: '{{count, number}} أهداف جارية',
   activeCount_many: '{{count, number}} هدفًا جاريًا',

@@ -94,7 +94,8 @@ export const quran = {
     logRemainderHint: 'يُحتسب في وِرد اليوم',
   },
   reading: {
-    completedCycle: 'اكتملت ختمتك. ابدأ ختمة جديدة لتُحسب فيها هذه التلاوة.',
+    completedCycle:
+      'اكتملت الختمة، ويمكن بدء ختمة جديدة لتُحتسب فيها هذه التلاوة.',
     edit: 'تعديل التلاوة',
     pages: 'الصفحات المقروءة',
     portion: 'المقدار من الجزء',
@@ -149,7 +150,7 @@ export const quran = {
     pace_many: 'اللازم يوميًا: {{count, number}} صفحة',
     pace_other: 'اللازم يوميًا: {{count, number}} صفحة',
     passed: 'مضى هذا الموعد، ويمكن تحديد موعد جديد في أي وقت.',
-    saveWithGoal: 'حفظ واعتماده وِردًا يوميًا',
+    saveWithGoal: 'حفظ الموعد والوِرد اليومي',
     saveDateOnly: 'حفظ الموعد فقط',
   },
   khatm: {
@@ -181,7 +182,7 @@ export const quran = {
   },
   undo: {
     readingLogged: 'سُجِّلت التلاوة',
-    readingDeleted: 'حُذف سجل التلاوة',
+    readingDeleted: 'حُذفت التلاوة من السجل',
     markedDone: 'سُجِّل الإتمام',
     reopened: 'أُلغي الإتمام',
     bookmarkMoved: 'نُقل موضع التوقف',

@@ -3,8 +3,8 @@ export const calendar = {
   editPrayers: 'نمازوں میں ترمیم کریں',
   noFast: 'کوئی روزہ درج نہیں',
   noReading: 'کوئی تلاوت درج نہیں',
-  futureDay_one: 'یہ دن کل ہے۔',
-  futureDay_other: 'اس دن میں {{count, number}} دن باقی ہیں۔',
+  futureDay_one: 'یہ تاریخ کل آئے گی۔',
+  futureDay_other: 'یہ تاریخ {{count, number}} دن بعد آئے گی۔',
   eids: {
     eidAlFitr: 'عید الفطر',
     eidAlAdha: 'عید الاضحیٰ',

@@ -30,14 +30,14 @@ export const common = {
   detailSeparator: '، ',
   percent: '{{percent, number}}%',
   amount: '{{currency}} {{amount}}',
-  bestStreak_one: 'ریکارڈ: {{count, number}} دن',
-  bestStreak_other: 'ریکارڈ: {{count, number}} دن',
+  bestStreak_one: 'طویل ترین: {{count, number}} دن',
+  bestStreak_other: 'طویل ترین: {{count, number}} دن',
   writeFailed:
     'یہ محفوظ نہیں ہو سکا اور کچھ تبدیل نہیں ہوا۔ دیکھ لیں کہ فون میں جگہ خالی ہے، پھر دوبارہ کوشش کریں۔',
   discard: {
-    title: 'تبدیلیاں چھوڑ دیں؟',
+    title: 'تبدیلیاں رد کر دیں؟',
     message: 'آپ نے جو درج کیا ہے وہ ابھی محفوظ نہیں ہوا۔',
-    confirm: 'چھوڑ دیں',
+    confirm: 'رد کر دیں',
     cancel: 'ترمیم جاری رکھیں',
   },
   noMatch: {

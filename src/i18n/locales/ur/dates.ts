@@ -1,7 +1,7 @@
 export const dates = {
   today: 'آج',
   yesterday: 'گزشتہ کل',
-  tomorrow: 'کل',
+  tomorrow: 'آئندہ کل',
   dayCount_one: '{{count, number}} دن',
   dayCount_other: '{{count, number}} دن',
   inDays_one: '{{count, number}} دن بعد',

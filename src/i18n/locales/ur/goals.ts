@@ -6,7 +6,7 @@ export const goals = {
   statuses: {
     active: 'جاری',
     completed: 'مکمل',
-    archived: 'محفوظ شدہ',
+    archived: 'آرکائیو',
   },
   statusWithCount: '{{label}} ({{goalCount, number}})',
   categories: {
@@ -19,7 +19,7 @@ export const goals = {
   new: 'نیا ہدف',
   edit: 'ہدف میں ترمیم',
   delete: 'یہ ہدف حذف کریں',
-  archive: 'محفوظ شدہ میں رکھیں',
+  archive: 'یہ ہدف آرکائیو کریں',
   restore: 'بحال کریں',
   target: 'مقدار',
   unit: 'اکائی',
@@ -52,9 +52,9 @@ export const goals = {
       message: 'ہدف پورا ہونے پر یہاں آ جاتا ہے۔',
     },
     archived: {
-      title: 'کوئی محفوظ شدہ ہدف نہیں',
+      title: 'آرکائیو میں کوئی ہدف نہیں',
       message:
-        'کسی ہدف کو مؤخر کرنا ہو تو یہاں رکھیں، اس کی پیش رفت باقی رہے گی۔',
+        'کسی ہدف کو مؤخر کرنا ہو تو اسے آرکائیو کریں، اس کی پیش رفت باقی رہے گی۔',
     },
   },
   suggestions: {
@@ -74,7 +74,7 @@ export const goals = {
   },
   undo: {
     deleted: 'ہدف حذف ہو گیا',
-    archived: 'ہدف محفوظ شدہ میں چلا گیا',
+    archived: 'ہدف آرکائیو ہو گیا',
     restored: 'ہدف بحال ہو گیا',
   },
 };

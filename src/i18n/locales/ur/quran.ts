@@ -9,15 +9,15 @@ export const quran = {
   pageCount_one: '{{count, number}} صفحہ',
   pageCount_other: '{{count, number}} صفحات',
   progressIn: {
-    pages_one: '{{count, number}} میں سے {{progress, number}} صفحہ',
-    pages_other: '{{count, number}} میں سے {{progress, number}} صفحات',
-    paras_one: '{{count, number}} میں سے {{progress, number}} پارہ',
-    paras_other: '{{count, number}} میں سے {{progress, number}} پارے',
+    pages_one: '{{count, number}} صفحے میں سے {{progress, number}}',
+    pages_other: '{{count, number}} صفحات میں سے {{progress, number}}',
+    paras_one: '{{count, number}} پارے میں سے {{progress, number}}',
+    paras_other: '{{count, number}} پاروں میں سے {{progress, number}}',
   },
   noReadingToday: 'ابھی تلاوت درج نہیں',
   logReading: 'تلاوت درج کریں',
   mushafHint: 'صفحات 604 صفحوں والے مصحف کے مطابق ہیں۔',
-  completeParas: '30 میں سے {{completeCount, number}} پارے',
+  completeParas: '30 پاروں میں سے {{completeCount, number}}',
   since: '{{date}} سے',
   outlook: {
     noCycle: 'ختمِ قرآن شروع کرنے کے لیے کوئی پارہ چنیں۔',
@@ -92,7 +92,7 @@ export const quran = {
     seeAll: 'سب دیکھیں',
     emptyTitle: 'ابھی کوئی تلاوت درج نہیں',
     emptyMessage: 'آپ کی درج کی ہوئی ہر تلاوت یہاں محفوظ رہے گی۔',
-    emptyArchived: 'اس ختم میں کوئی صفحات درج نہیں ہوئے۔',
+    emptyArchived: 'اس ختم میں کوئی صفحہ درج نہیں ہوا۔',
     emptyAction: 'پہلی تلاوت درج کریں',
   },
   prior: {
@@ -116,7 +116,7 @@ export const quran = {
   },
   khatm: {
     ordinal: 'ختمِ قرآن {{ordinal, number}}',
-    history: 'گزشتہ ختمِ قرآن',
+    history: 'ختمِ قرآن کا ریکارڈ',
     complete: 'ختمِ قرآن مبارک',
     celebration_one:
       'آپ نے {{count, number}} دن میں 30 پارے مکمل کیے۔ اللہ قبول فرمائے۔',
@@ -125,13 +125,13 @@ export const quran = {
     startNew: 'نیا ختمِ قرآن شروع کریں',
     confirmTitle: 'پہلے پارے سے دوبارہ شروع کریں؟',
     confirmMessage:
-      'اس ختم کے 30 میں سے {{completeCount, number}} پارے مکمل ہیں۔ یہ اپنی تلاوتوں سمیت نامکمل ختم کے طور پر محفوظ رہے گا۔',
+      'اس ختم کی پیش رفت 30 پاروں میں سے {{completeCount, number}} ہے۔ یہ اپنی تلاوتوں سمیت نامکمل ختم کے طور پر محفوظ رہے گا۔',
     statuses: {
       completed: 'مکمل',
       current: 'جاری ہے',
       unfinished: 'نامکمل',
     },
-    emptyTitle: 'پہلا ختمِ قرآن ابھی باقی ہے',
+    emptyTitle: 'پہلے ختمِ قرآن کا انتظار ہے',
     emptyMessage:
       'ہر ختمِ قرآن اپنی تاریخوں اور تلاوتوں سمیت یہاں محفوظ رہے گا۔',
     emptyAction: 'تلاوت جاری رکھیں',

@@ -20,11 +20,11 @@ export const firstLaunch = {
   titles: {
     language: 'اپنی زبان چنیں',
     theme: 'اپنی پسند کی تھیم چنیں',
-    location: 'اپنا شہر دکھائیں؟',
+    location: 'آپ کا شہر دکھایا جائے؟',
   },
   locationExplanation:
     'آپ کا شہر آج کی تاریخ کے ساتھ نظر آئے گا اور اسی سے کرنسی طے ہوگی۔ شہر اسی فون میں تلاش ہوتا ہے۔',
-  step: '{{stepCount, number}} میں سے مرحلہ {{step, number}}',
+  step: 'مرحلہ {{step, number}} از {{stepCount, number}}',
   start: 'شروع کریں',
   skipLocation: 'اس کے بغیر شروع کریں',
   restore: 'بیک اپ سے بحال کریں',

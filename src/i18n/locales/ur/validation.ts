@@ -24,7 +24,7 @@ export const validation = {
   bookmarkOutsidePara: 'یہ مقام اس پارے میں نہیں ہے۔',
   progressAboveTarget: 'پیش رفت ہدف سے زیادہ ہے۔',
   goalStatusMismatch: 'حالت پیش رفت کے مطابق نہیں۔',
-  obligationMismatch: 'زکوٰۃ اور فطرانہ واجب ہیں اور صدقہ نفلی ہے۔',
+  obligationMismatch: 'زکوٰۃ فرض، فطرانہ واجب اور صدقہ نفلی ہے۔',
   invalidCurrency: 'کرنسی کا کوڈ تین بڑے انگریزی حروف کا ہوتا ہے۔',
   duplicate: 'یہی اندراج پہلے بھی موجود ہے۔',
   unknownCycle: 'یہ ایسے ختمِ قرآن سے متعلق ہے جو فائل میں نہیں۔',
