@@ -87,6 +87,7 @@ const ActionButton: React.FC<ActionButtonProps> = ({
       <AppText
         variant={isCompact ? 'captionStrong' : 'label'}
         color={foreground}
+        maxFontSizeMultiplier={isCompact ? 1.4 : 2}
         isCentered
         style={layoutStyles.shrink}>
         {label}

@@ -1,5 +1,11 @@
 import React from 'react';
-import {Platform, Text, type TextProps, type TextStyle} from 'react-native';
+import {
+  PixelRatio,
+  Platform,
+  Text,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import {useLocalization} from '../contexts/LocalizationContext';
 import {usePalette} from '../contexts/ThemeContext';
 import type {ColorRole, TextVariant} from '../utils/designTokens';
@@ -12,6 +18,11 @@ const START_ALIGNMENT = Platform.OS === 'ios' ? 'left' : undefined;
 
 const MAX_FONT_SCALE = 2;
 
+const DESCENDER_OVERHANG_RATIO = 0.65;
+
+/** iOS does not centre a font that is taller than its line height, so the text is moved down. */
+const BASELINE_SHIFT_RATIO = Platform.OS === 'ios' ? 0.45 : 0;
+
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorRole;
@@ -22,12 +33,21 @@ export interface AppTextProps extends TextProps {
 }
 
 /** Enlarges the text's bounds, outside which Android clips glyphs, without moving the layout. */
-function getOverhangStyle(overhang: number, isTruncated: boolean): TextStyle {
+function getOverhangStyle(
+  unscaledOverhang: number,
+  isTruncated: boolean,
+): TextStyle {
+  const overhang =
+    unscaledOverhang * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+  const descenderOverhang = overhang * DESCENDER_OVERHANG_RATIO;
+  const baselineShift = overhang * BASELINE_SHIFT_RATIO;
   // Truncated text is limited to its parent's width, which side padding would use up.
   const sideOverhang = isTruncated ? 0 : overhang;
   return {
-    paddingTop: overhang,
+    paddingTop: overhang + baselineShift,
     marginTop: -overhang,
+    paddingBottom: descenderOverhang,
+    marginBottom: -descenderOverhang - baselineShift,
     paddingHorizontal: sideOverhang,
     marginHorizontal: -sideOverhang,
   };

@@ -1,59 +1,29 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {usePalette} from '../contexts/ThemeContext';
-import {MIN_TOUCH_SIZE, radiusScale} from '../utils/designTokens';
-import AppText from './AppText';
+import {MIN_TOUCH_SIZE, radiusScale, spacingScale} from '../utils/designTokens';
 import type {ChoiceProps} from './choiceOption';
-import {layoutStyles} from './layoutStyles';
-import TouchTarget from './TouchTarget';
+import RadioGroup from './RadioGroup';
 
-const ChoiceChips = <Value extends string | number>({
-  accessibilityLabel,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value>): React.ReactNode => {
+const ChoiceChips = <Value,>(props: ChoiceProps<Value>): React.ReactNode => {
   const palette = usePalette();
-  const selectedStyle = {
-    backgroundColor: palette.primary,
-    borderColor: palette.primary,
-  };
-  const unselectedStyle = {
-    backgroundColor: palette.surface,
-    borderColor: palette.divider,
-  };
-
   return (
-    <View
-      role="radiogroup"
-      aria-label={accessibilityLabel}
-      style={layoutStyles.wrappingRow}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <TouchTarget
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, isSelected ? selectedStyle : unselectedStyle]}>
-            <AppText
-              variant="captionStrong"
-              color={isSelected ? 'onPrimary' : 'textMuted'}
-              isCentered>
-              {option.label}
-            </AppText>
-          </TouchTarget>
-        );
-      })}
-    </View>
+    <RadioGroup
+      {...props}
+      style={styles.chips}
+      optionStyle={[
+        styles.chip,
+        {backgroundColor: palette.surface, borderColor: palette.divider},
+      ]}
+    />
   );
 };
 
 const styles = StyleSheet.create({
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   chip: {
     minWidth: MIN_TOUCH_SIZE,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacingScale.md - 1,
     borderWidth: 1,
     borderRadius: radiusScale.full,
   },

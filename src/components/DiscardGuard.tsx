@@ -2,6 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import React, {useState} from 'react';
 import {useLocalization} from '../contexts/LocalizationContext';
 import {useBackInterceptor} from '../hooks/useBackInterceptor';
+import {waitForPaint} from '../utils/waitForPaint';
 import ConfirmDialog from './ConfirmDialog';
 
 interface DiscardGuardProps {
@@ -21,9 +22,13 @@ const DiscardGuard: React.FC<DiscardGuardProps> = ({hasUnsavedChanges}) => {
     return shouldAsk;
   });
 
-  const handleDiscardConfirm = (): void => {
+  const handleDiscardConfirm = async (): Promise<void> => {
     setIsAsking(false);
-    navigation.dispatch(StackActions.pop());
+    // iOS cannot dismiss the dialog and the sheet that presents it at the same time.
+    await waitForPaint();
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.pop());
+    }
   };
 
   return (

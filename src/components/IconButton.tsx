@@ -17,6 +17,8 @@ interface IconButtonProps {
   color?: ColorRole;
   containerColor?: ColorRole;
   isDisabled?: boolean;
+  /** The value that the button changes, which screen readers then speak. */
+  valueText?: string;
 }
 
 const IconButton: React.FC<IconButtonProps> = ({
@@ -26,11 +28,13 @@ const IconButton: React.FC<IconButtonProps> = ({
   color = 'textMuted',
   containerColor,
   isDisabled = false,
+  valueText,
 }) => {
   const palette = usePalette();
   return (
     <TouchTarget
       aria-label={accessibilityLabel}
+      aria-valuetext={valueText}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[

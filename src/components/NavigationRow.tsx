@@ -1,5 +1,6 @@
 import React from 'react';
 import {ActivityIndicator} from 'react-native';
+import {useLocalization} from '../contexts/LocalizationContext';
 import {usePalette} from '../contexts/ThemeContext';
 import AppText from './AppText';
 import Icon from './Icon';
@@ -21,14 +22,24 @@ const NavigationRow: React.FC<NavigationRowProps> = ({
   ...rowProps
 }) => {
   const palette = usePalette();
+  const {formatList} = useLocalization();
   return (
     <TouchTarget
+      aria-label={formatList(
+        [rowProps.title, rowProps.subtitle, value].filter(
+          text => text !== undefined,
+        ),
+      )}
       aria-busy={isBusy}
       disabled={isBusy}
       onPress={() => onPress()}
       testID={testID}>
       <PreferenceRow {...rowProps}>
-        {value !== undefined && <AppText color="textMuted">{value}</AppText>}
+        {value !== undefined && (
+          <AppText color="textMuted" maxFontSizeMultiplier={1.3}>
+            {value}
+          </AppText>
+        )}
         {isBusy ? (
           <ActivityIndicator color={palette.primary} />
         ) : (

@@ -1,5 +1,6 @@
 import React, {useMemo, useRef, useState} from 'react';
 import {ScrollView, type StyleProp, View, type ViewStyle} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {
   RevealContext,
   type RevealContextValue,
@@ -20,6 +21,7 @@ const RevealingScrollView: React.FC<RevealingScrollViewProps> = ({
 }) => {
   const viewport = useRef<View>(null);
   const scrollView = useRef<ScrollView>(null);
+  const isMotionReduced = useReducedMotion();
   const scrollOffset = useRef(0);
   const [viewportHeight, setViewportHeight] = useState(0);
 
@@ -33,6 +35,7 @@ const RevealingScrollView: React.FC<RevealingScrollViewProps> = ({
       if (distance !== 0) {
         scrollView.current?.scrollTo({
           y: Math.max(scrollOffset.current + distance, 0),
+          animated: !isMotionReduced,
         });
       }
     };
@@ -45,7 +48,7 @@ const RevealingScrollView: React.FC<RevealingScrollViewProps> = ({
           ),
         ),
     };
-  }, [viewportHeight]);
+  }, [viewportHeight, isMotionReduced]);
 
   return (
     <View
@@ -55,6 +58,8 @@ const RevealingScrollView: React.FC<RevealingScrollViewProps> = ({
       <ScrollView
         ref={scrollView}
         keyboardShouldPersistTaps="handled"
+        // iOS would clamp the offset to the size from before the keyboard's animation.
+        scrollToOverflowEnabled
         scrollEventThrottle={16}
         onScroll={event => {
           scrollOffset.current = event.nativeEvent.contentOffset.y;

@@ -22,10 +22,12 @@ const Stepper: React.FC<StepperProps> = ({
   valueText,
 }) => {
   const {t, formatDigits} = useLocalization();
+  const text = valueText ?? formatDigits(value);
   return (
     <View style={styles.stepper}>
       <IconButton
         icon="subtract"
+        valueText={text}
         accessibilityLabel={t('common.decrease', {name: accessibilityLabel})}
         color="primary"
         containerColor="primaryContainer"
@@ -33,10 +35,11 @@ const Stepper: React.FC<StepperProps> = ({
         onPress={() => onChange(value - 1)}
       />
       <GridText variant="subheading" typeface="numeric" style={styles.value}>
-        {valueText ?? formatDigits(value)}
+        {text}
       </GridText>
       <IconButton
         icon="add"
+        valueText={text}
         accessibilityLabel={t('common.increase', {name: accessibilityLabel})}
         color="primary"
         containerColor="primaryContainer"

@@ -1,6 +1,6 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import GridText from '../components/GridText';
 import TouchTarget from '../components/TouchTarget';
 import {useLocalization} from '../contexts/LocalizationContext';
@@ -8,6 +8,9 @@ import {usePalette} from '../contexts/ThemeContext';
 import type {TabRouteParams} from '../types/routes';
 import {MAX_CONTENT_WIDTH, spacingScale} from '../utils/designTokens';
 import TabBarIcon from './TabBarIcon';
+
+/** iOS has no trait for the tab role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type TabId = Lowercase<keyof TabRouteParams>;
 
@@ -47,7 +50,7 @@ const MainTabBar: React.FC<BottomTabBarProps> = ({
           return (
             <TouchTarget
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={selectTab}
               style={styles.tab}

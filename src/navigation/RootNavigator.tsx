@@ -32,6 +32,7 @@ import LanguageSheet from '../screens/Settings/LanguageSheet';
 import ThemeSheet from '../screens/Settings/ThemeSheet';
 import type {RootRouteParams} from '../types/routes';
 import MainTabNavigator from './MainTabNavigator';
+import RouteLayout from './RouteLayout';
 
 const Stack = createNativeStackNavigator<RootRouteParams>();
 
@@ -43,11 +44,19 @@ const OVERLAY_OPTIONS: NativeStackNavigationOptions = {
   gestureEnabled: false,
 };
 
+function renderRouteLayout({
+  children,
+}: React.PropsWithChildren): React.ReactElement {
+  return <RouteLayout>{children}</RouteLayout>;
+}
+
 const RootNavigator: React.FC = () => {
   const isOnboarded = useAppSelector(state => state.settings.onboarded);
 
   return (
-    <Stack.Navigator screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      screenLayout={renderRouteLayout}
+      screenOptions={{headerShown: false}}>
       {isOnboarded ? (
         <>
           <Stack.Screen name="MainTabs" component={MainTabNavigator} />

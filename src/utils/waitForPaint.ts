@@ -1,4 +1,4 @@
-/** Resolves after the next frame, so that a busy indicator shows before synchronous work starts. */
+/** Resolves after the next frame, by when a pending render has reached the screen. */
 export function waitForPaint(): Promise<void> {
   return new Promise(resolve =>
     requestAnimationFrame(() => setTimeout(resolve, 0)),

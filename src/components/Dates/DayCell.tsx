@@ -73,6 +73,7 @@ const DayCell: React.FC<DayCellProps> = ({
         description ? [...dateNames, description] : dateNames,
       )}
       aria-selected={isSelected}
+      hitSlop={2}
       disabled={isDisabled}
       onPress={() => onPress(date)}
       style={[

@@ -15,6 +15,7 @@ import {
   spacingScale,
 } from '../../utils/designTokens';
 import AppText from '../AppText';
+import FocusedStatusBar from '../FocusedStatusBar';
 import IconButton from '../IconButton';
 import {layoutStyles} from '../layoutStyles';
 
@@ -68,6 +69,7 @@ const SheetFrame: React.FC<SheetFrameProps> = ({
           paddingTop: insets.top + spacingScale.md,
         },
       ]}>
+      <FocusedStatusBar />
       <Pressable
         aria-hidden
         focusable={false}

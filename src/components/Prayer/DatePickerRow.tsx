@@ -26,6 +26,12 @@ const DatePickerRow: React.FC<DatePickerRowProps> = ({
   const dates = listDates(getTrailingRange(today, RECENT_PRAYER_DAY_COUNT));
   const isRtl = direction === 'rtl';
 
+  const scrollToToday = (): void => {
+    if (!isRtl) {
+      scrollView.current?.scrollToEnd({animated: false});
+    }
+  };
+
   // Scroll offsets follow the launch direction, so the row stays left-to-right and the dates are reversed.
   return (
     <View
@@ -37,9 +43,8 @@ const DatePickerRow: React.FC<DatePickerRowProps> = ({
         ref={scrollView}
         horizontal
         showsHorizontalScrollIndicator={false}
-        onContentSizeChange={() =>
-          !isRtl && scrollView.current?.scrollToEnd({animated: false})
-        }
+        onLayout={scrollToToday}
+        onContentSizeChange={scrollToToday}
         contentContainerStyle={styles.cells}>
         {(isRtl ? dates.reverse() : dates).map(date => (
           <DatePickerCell

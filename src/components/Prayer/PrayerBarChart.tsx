@@ -66,6 +66,7 @@ const PrayerBarChart: React.FC<PrayerBarChartProps> = ({dayCount}) => {
   const dates = listDates(range);
   const columnWidth = width / dayCount;
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * 0.7);
+  const barGap = columnWidth - barWidth;
   const bars = dates.map(date =>
     buildBar(
       statusesByDate[date] ?? {},
@@ -78,7 +79,11 @@ const PrayerBarChart: React.FC<PrayerBarChartProps> = ({dayCount}) => {
   return (
     <View aria-hidden style={layoutStyles.stack}>
       <View
-        style={[styles.chart, FIXED_DIRECTION_STYLE]}
+        style={[
+          styles.chart,
+          FIXED_DIRECTION_STYLE,
+          {paddingHorizontal: barGap / 2},
+        ]}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (
           <BarChart
@@ -87,10 +92,11 @@ const PrayerBarChart: React.FC<PrayerBarChartProps> = ({dayCount}) => {
             height={CHART_HEIGHT}
             maxValue={FARD_PRAYERS.length}
             barWidth={barWidth}
-            spacing={columnWidth - barWidth}
-            initialSpacing={(columnWidth - barWidth) / 2}
+            spacing={barGap}
+            initialSpacing={0}
             endSpacing={0}
             stackBorderRadius={barWidth / 3}
+            hideYAxisText
             yAxisLabelWidth={0}
             yAxisExtraHeight={0}
             yAxisThickness={0}

@@ -58,6 +58,7 @@ const PrayerDayEditor: React.FC<PrayerDayEditorProps> = ({date, heading}) => {
           {PRAYER_LOG_STATUSES.map(status => (
             <GridText
               key={status}
+              numberOfLines={2}
               variant="footnote"
               typeface="compact"
               color="textMuted"

@@ -1,5 +1,5 @@
 import React from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLocalization} from '../../contexts/LocalizationContext';
 import {usePalette} from '../../contexts/ThemeContext';
@@ -10,24 +10,33 @@ import Hill from '../Artwork/Hill';
 import MosqueScene from '../Artwork/MosqueScene';
 import {layoutStyles} from '../layoutStyles';
 
+/** On a shorter screen the mosque would push the choices out of view. */
+const MIN_HEIGHT_WITH_MOSQUE = 720;
+
 const WelcomeBanner: React.FC = () => {
   const {t} = useLocalization();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const hasMosque = useWindowDimensions().height >= MIN_HEIGHT_WITH_MOSQUE;
 
   return (
     <View style={[styles.banner, {paddingTop: insets.top + spacingScale.md}]}>
       <GradientFill startColor="skyStart" endColor="skyEnd" />
-      <View aria-hidden style={layoutStyles.centered}>
-        <View
-          style={[styles.halo, {backgroundColor: palette.brandHighlight}]}
-        />
-        <View>
-          <MosqueScene width={210} />
+      {hasMosque && (
+        <View aria-hidden style={layoutStyles.centered}>
+          <View
+            style={[styles.halo, {backgroundColor: palette.brandHighlight}]}
+          />
+          <View>
+            <MosqueScene width={210} />
+          </View>
         </View>
-      </View>
+      )}
       <View style={styles.name}>
-        <Hill shape="centered" color="nearHill" height="100%" />
+        {/* Yoga resolves a percentage against the parent without its padding. */}
+        <View style={StyleSheet.absoluteFill}>
+          <Hill shape="centered" color="nearHill" height="100%" />
+        </View>
         <AppText variant="title" color="onBrand" isCentered>
           {t('common.appName')}
         </AppText>

@@ -29,7 +29,8 @@ export const common = {
   listSeparator: '، ',
   detailSeparator: ' – ',
   percent: '{{percent, number}}٪',
-  amount: '{{amount}} {{currency}}',
+  // The right-to-left mark stops Android from taking the direction from the currency code.
+  amount: '\u200f{{amount}} {{currency}}',
   bestStreak_zero: 'الأطول: {{count, number}} يوم',
   bestStreak_one: 'الأطول: يوم واحد',
   bestStreak_two: 'الأطول: يومان',

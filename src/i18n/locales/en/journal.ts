@@ -24,7 +24,8 @@ export const journal = {
   },
   empty: {
     title: 'A quiet page, just for you',
-    message: 'Keep a reflection, a thank-you or a dua. It stays on this phone.',
+    message:
+      'Keep a reflection, a note of gratitude or a dua. It stays on this phone.',
     action: 'Write your first entry',
   },
   draft: {

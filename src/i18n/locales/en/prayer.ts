@@ -45,7 +45,7 @@ export const prayer = {
     explanation:
       'For days when prayer is not required of you. They neither break nor extend your streak, and anything you logged is kept.',
     excuse: 'Mark as excused',
-    clear: 'Clear excuse',
+    clear: 'Remove the mark',
     from: 'From',
     to: 'To',
     excuseFasts_one: 'Also excuse {{count, number}} Ramadan fast',
@@ -69,10 +69,10 @@ export const prayer = {
     emptyAction: 'Log your prayers',
   },
   undo: {
-    cleared: 'Prayer cleared',
+    cleared: 'Prayer log cleared',
     remainingMarked: 'Remaining prayers marked on time',
     madeUp: 'Prayer made up',
     excused: 'Marked as excused',
-    excuseCleared: 'Excuse cleared',
+    excuseCleared: 'No longer marked as excused',
   },
 };

@@ -14,8 +14,7 @@ export const validation = {
   titleTooLong: 'Use at most 200 characters.',
   noteTooLong: 'Use at most 2,000 characters.',
   bodyTooLong: 'Use at most 100,000 characters.',
-  nullCharacter:
-    'This text holds an invisible null character, which cannot be stored.',
+  nullCharacter: 'This text has a hidden character that cannot be saved.',
   iftarNotAfterSuhoor: 'Iftar must be later than Suhoor.',
   makeupCountTooLarge: 'Enter at most 99,999.',
   tooManyPages: 'The Quran has 604 pages. Enter 604 or fewer.',
