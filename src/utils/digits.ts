@@ -10,3 +10,12 @@ export function convertToWesternDigits(text: string): string {
 export function convertToArabicIndicDigits(text: string): string {
   return text.replace(/\d/g, digit => ARABIC_INDIC_DIGITS[Number(digit)]);
 }
+
+/** Returns the Arabic and Urdu forms of `character`, or none unless it is a Western digit. */
+export function listDigitVariants(character: string): string[] {
+  return /\d/.test(character)
+    ? [ARABIC_INDIC_DIGITS, URDU_DIGITS].map(
+        digits => digits[Number(character)],
+      )
+    : [];
+}

@@ -1,4 +1,5 @@
-import {convertToWesternDigits} from './digits';
+import escapeRegExp from 'lodash-es/escapeRegExp';
+import {convertToWesternDigits, listDigitVariants} from './digits';
 
 /** Latin accents, Arabic vowel and Quranic marks, hamza marks, tatweel and zero-width controls. */
 const IGNORED_CHARACTERS =
@@ -22,11 +23,48 @@ const LETTER_VARIANT_PATTERN = new RegExp(
   'g',
 );
 
+/** A longer search word is cut here, because engines limit the size of a regular expression. */
+const MAX_WORD_LENGTH = 500;
+
+function decomposeText(text: string): string {
+  return text.toLowerCase().normalize('NFD');
+}
+
 /** Returns the form of `text` in which case, diacritics and letter variants compare equal. */
 export function normalizeSearchText(text: string): string {
-  return convertToWesternDigits(text)
-    .toLowerCase()
-    .normalize('NFD')
+  return decomposeText(convertToWesternDigits(text))
     .replace(IGNORED_CHARACTERS, '')
     .replace(LETTER_VARIANT_PATTERN, letter => LETTER_VARIANTS[letter]);
+}
+
+/** Returns the pattern of every character that normalizes to `character`. */
+function buildCharacterPattern(character: string): string {
+  const letterVariants = Object.keys(LETTER_VARIANTS).filter(
+    variant => LETTER_VARIANTS[variant] === character,
+  );
+  const variants = [...letterVariants, ...listDigitVariants(character)];
+  return `[${escapeRegExp(character)}${variants.join('')}]`;
+}
+
+/**
+ * Returns a test for texts whose normalized form holds every word of `searchText`.
+ * The variants go into the patterns, so a long text is scanned but not rewritten.
+ */
+export function createWordMatcher(
+  searchText: string,
+): (text: string) => boolean {
+  const wordPatterns = normalizeSearchText(searchText)
+    .split(/\s+/)
+    .map(word => {
+      const characters = word.slice(0, MAX_WORD_LENGTH).split('');
+      return new RegExp(
+        characters
+          .map(buildCharacterPattern)
+          .join(`(?:${IGNORED_CHARACTERS.source})*`),
+      );
+    });
+  return text => {
+    const decomposedText = decomposeText(text);
+    return wordPatterns.every(pattern => pattern.test(decomposedText));
+  };
 }

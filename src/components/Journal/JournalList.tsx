@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import React, {useCallback, useDeferredValue, useState} from 'react';
+import React, {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLocalization} from '../../contexts/LocalizationContext';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {usePagedQuery} from '../../hooks/usePagedQuery';
 import {
   JOURNAL_CATEGORIES,
@@ -21,13 +22,17 @@ import SearchInput from '../SearchInput';
 import DraftNotice from './DraftNotice';
 import EntryCard from './EntryCard';
 
+/** A search can read every entry, so it waits for a pause in typing. */
+const SEARCH_DELAY_MS = 250;
+
 const JournalList: React.FC = () => {
   const {t, formatMonthAndYear} = useLocalization();
   const navigation = useNavigation();
   const [category, setCategory] = useState<JournalCategory | 'all'>('all');
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
-  const searchText = useDeferredValue(query ?? '');
+  const debouncedQuery = useDebouncedValue(query ?? '', SEARCH_DELAY_MS);
+  const searchText = query ? debouncedQuery : '';
   const {rows, loadNextPage} = usePagedQuery(
     'journal',
     useCallback(
@@ -39,11 +44,7 @@ const JournalList: React.FC = () => {
       [category, searchText],
     ),
   );
-  const isEmpty =
-    rows.length === 0 &&
-    category === 'all' &&
-    query === null &&
-    searchText === '';
+  const isEmpty = rows.length === 0 && category === 'all' && query === null;
 
   const openEditor = (): void =>
     navigation.navigate('JournalEditor', {entryId: null});

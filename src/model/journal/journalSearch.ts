@@ -1,4 +1,4 @@
-import {normalizeSearchText} from '../../utils/searchText';
+import {createWordMatcher} from '../../utils/searchText';
 import type {JournalCategory, JournalEntry} from './journalEntry';
 
 export interface JournalFilter {
@@ -10,9 +10,6 @@ export interface JournalFilter {
 export function createEntryMatcher(
   searchText: string,
 ): (entry: Pick<JournalEntry, 'title' | 'body'>) => boolean {
-  const words = normalizeSearchText(searchText).split(/\s+/);
-  return ({title, body}) => {
-    const text = normalizeSearchText(`${title ?? ''} ${body}`);
-    return words.every(word => text.includes(word));
-  };
+  const hasEveryWord = createWordMatcher(searchText);
+  return ({title, body}) => hasEveryWord(`${title ?? ''} ${body}`);
 }

@@ -1,6 +1,10 @@
 import type {PrayerDayTally} from '../../model/prayer/prayerDayTally';
-import {FARD_PRAYERS, type PrayerLog} from '../../model/prayer/prayerLog';
-import type {DateRange, LocalDate} from '../../utils/localDate';
+import {
+  FARD_PRAYERS,
+  NIGHT_PRAYERS,
+  type PrayerLog,
+} from '../../model/prayer/prayerLog';
+import type {DateInterval, LocalDate} from '../../utils/localDate';
 import {queryRecords} from './recordStatements';
 import type {SqlDriver} from './SqlDriver';
 
@@ -8,12 +12,14 @@ export interface PrayerQueries {
   /** One tally for each date that has a log, oldest first. */
   readPrayerDayTallies(): PrayerDayTally[];
   /** Ordered by date, then alphabetically by prayer. */
-  readPrayerLogs(range: DateRange): PrayerLog[];
+  readPrayerLogs(range: DateInterval): PrayerLog[];
   /** Missed fard prayers of days up to `today` that are not excused, oldest first. */
   readMissedPrayerLogs(today: LocalDate, limit: number): PrayerLog[];
 }
 
-const IS_FARD = `prayer IN (${FARD_PRAYERS.map(prayer => `'${prayer}'`).join()})`;
+const IS_FARD = NIGHT_PRAYERS.map(prayer => `prayer <> '${prayer}'`).join(
+  ' AND ',
+);
 
 const PRAYER_ORDER = `instr('${FARD_PRAYERS.join()}', prayer)`;
 
@@ -21,11 +27,14 @@ export function createPrayerQueries(driver: SqlDriver): PrayerQueries {
   return {
     readPrayerDayTallies: () =>
       driver.execute<PrayerDayTally>(
-        `SELECT unixepoch(date) / 86400 AS dayNumber,
-           count(*) AS logCount,
-           count(*) FILTER (WHERE status <> 'missed' AND ${IS_FARD}) AS prayedCount,
-           count(*) FILTER (WHERE status = 'missed' AND ${IS_FARD}) AS missedCount
-         FROM prayerLogs GROUP BY date ORDER BY date`,
+        `SELECT dayNumber, logCount, fardCount - missedCount AS prayedCount, missedCount
+         FROM (
+           SELECT unixepoch(date) / 86400 AS dayNumber,
+             count(*) AS logCount,
+             count(*) FILTER (WHERE ${IS_FARD}) AS fardCount,
+             count(*) FILTER (WHERE status = 'missed' AND ${IS_FARD}) AS missedCount
+           FROM prayerLogs GROUP BY date ORDER BY date
+         )`,
       ),
 
     readPrayerLogs: ({start, end}) =>

@@ -3,6 +3,7 @@ import {FlatList, StyleSheet} from 'react-native';
 import {shiftDate} from '../../../src/utils/localDate';
 import {buildJournalEntry} from '../../support/recordBuilders';
 import {
+  advanceTime,
   enterText,
   openTab,
   pressButton,
@@ -74,6 +75,7 @@ it('shows only the entries that match the search', async () => {
 
   await pressButton('Search your journal');
   enterText('Search your journal', 'SABR');
+  await advanceTime(250);
 
   expect(listTexts(/^Page/)).toEqual(['Page on sabr']);
 });
@@ -92,6 +94,7 @@ it.each([
   ['en', 'رب زدني علما', 'rtl', /^IBMPlexSansArabic/],
   ['en', 'شکر ہے', 'rtl', /^NotoNastaliqUrdu/],
   ['ar', 'A quiet morning', 'ltr', /^Sora/],
+  ['en', 'Today: شکر ہے', 'ltr', /^IBMPlexSansArabic/],
 ])(
   'gives an entry its own direction and font in the %s UI: %s',
   async (language, body, writingDirection, fontPattern) => {
