@@ -9,7 +9,7 @@ import {useLocalization} from '../contexts/LocalizationContext';
 import {useAppColorScheme, usePalette} from '../contexts/ThemeContext';
 import type {TextVariant} from '../utils/designTokens';
 import {isRtlLanguage} from '../utils/language';
-import {detectTextLanguage} from '../utils/textScript';
+import {detectTextLanguage, hasArabicScript} from '../utils/textScript';
 import {getFontMetrics} from '../utils/typefaces';
 
 export interface AppTextInputProps extends TextInputProps {
@@ -29,7 +29,7 @@ const AppTextInput: React.FC<AppTextInputProps> = ({
   const language = detectTextLanguage(inputProps.value, uiLanguage);
   const {fontFamily, fontSize, lineHeight} = getFontMetrics(
     variant,
-    'compact',
+    hasArabicScript(inputProps.value) ? 'bilingual' : 'compact',
     language,
   );
   const isRtl = isRtlLanguage(language);

@@ -5,7 +5,9 @@ import {MIN_TOUCH_SIZE, radiusScale, spacingScale} from '../utils/designTokens';
 import type {ChoiceProps} from './choiceOption';
 import RadioGroup from './RadioGroup';
 
-const ChoiceChips = <Value,>(props: ChoiceProps<Value>): React.ReactNode => {
+const ChoiceChips = <Value extends string | number>(
+  props: ChoiceProps<Value>,
+): React.ReactNode => {
   const palette = usePalette();
   return (
     <RadioGroup

@@ -5,7 +5,7 @@ import {radiusScale, spacingScale} from '../utils/designTokens';
 import type {ChoiceProps} from './choiceOption';
 import RadioGroup from './RadioGroup';
 
-const SegmentedControl = <Value,>(
+const SegmentedControl = <Value extends string | number>(
   props: ChoiceProps<Value>,
 ): React.ReactNode => {
   const palette = usePalette();

@@ -2,7 +2,7 @@ import React from 'react';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
 import {useLocalization} from '../contexts/LocalizationContext';
 import {isRtlLanguage} from '../utils/language';
-import {detectTextLanguage} from '../utils/textScript';
+import {detectTextLanguage, hasArabicScript} from '../utils/textScript';
 import AppText, {type AppTextProps} from './AppText';
 
 interface UserTextProps extends AppTextProps {
@@ -21,12 +21,17 @@ const UserText: React.FC<UserTextProps> = ({
   const directionStyle: ViewStyle = {
     direction: isRtlLanguage(language) ? 'rtl' : 'ltr',
   };
+  const isBilingual = language === 'en' && hasArabicScript(textProps.children);
   const isFullWidth = isAlignedByScript || textProps.isCentered;
 
   return (
     <View style={!isFullWidth && styles.fitContent}>
       <View style={directionStyle}>
-        <AppText language={language} {...textProps} />
+        <AppText
+          language={language}
+          typeface={isBilingual ? 'bilingual' : 'prose'}
+          {...textProps}
+        />
       </View>
     </View>
   );

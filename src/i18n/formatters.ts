@@ -3,7 +3,7 @@ import {convertToHijri} from '../utils/hijriDate';
 import type {Language} from '../utils/language';
 import {
   countDaysBetween,
-  type DateRange,
+  type DateInterval,
   getWeekday,
   type LocalDate,
   parseLocalDate,
@@ -29,14 +29,14 @@ export interface Formatters {
   formatGregorianDate(date: LocalDate, style: GregorianDateStyle): string;
   /** Formats as "Today" or "Yesterday" where that applies. */
   formatRelativeDate(date: LocalDate, style: GregorianDateStyle): string;
-  formatDateRange(range: DateRange): string;
+  formatDateRange(range: DateInterval): string;
   formatMonthName(date: LocalDate, style: 'long' | 'short'): string;
   formatMonthAndYear(date: LocalDate): string;
   formatWeekday(date: LocalDate): string;
   formatHijriDay(date: LocalDate): string;
   formatHijriDate(date: LocalDate): string;
   /** Names the Hijri months that `range` spans. */
-  formatHijriMonths(range: DateRange): string;
+  formatHijriMonths(range: DateInterval): string;
   formatDuration(minuteCount: number): string;
 }
 

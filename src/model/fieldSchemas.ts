@@ -23,7 +23,7 @@ function createTextSchema(
       // The SQLite driver truncates text at a NUL character.
       .refine(
         text => !text.includes('\0'),
-        withMessage('validation.nullCharacter'),
+        withMessage('inputErrors.nullCharacter'),
       )
   );
 }
@@ -38,55 +38,55 @@ export function allowAbsent<Value>(
 export function requireText(schema: FieldSchema<string>): FieldSchema<string> {
   return schema.refine(
     text => text.trim() !== '',
-    withMessage('validation.required'),
+    withMessage('inputErrors.required'),
   );
 }
 
 export const titleSchema = createTextSchema(
   MAX_TITLE_LENGTH,
-  'validation.titleTooLong',
+  'inputErrors.titleTooLong',
 );
 export const noteSchema = createTextSchema(
   MAX_NOTE_LENGTH,
-  'validation.noteTooLong',
+  'inputErrors.noteTooLong',
 );
 export const bodySchema = createTextSchema(
   MAX_BODY_LENGTH,
-  'validation.bodyTooLong',
+  'inputErrors.bodyTooLong',
 );
 
 export const idSchema = z
   .string()
-  .regex(/^[^\0]+$/, withMessage('validation.invalid'));
+  .regex(/^[^\0]+$/, withMessage('inputErrors.invalid'));
 
 export const dateSchema = z
   .string()
-  .refine(isLocalDate, withMessage('validation.invalidDate'));
+  .refine(isLocalDate, withMessage('inputErrors.invalidDate'));
 
 export const timeSchema = z
   .string()
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, withMessage('validation.invalidTime'));
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, withMessage('inputErrors.invalidTime'));
 
 /** Normalized to UTC with milliseconds, so that timestamps compare as strings. */
 export const timestampSchema = z
   .string()
-  .datetime({offset: true, ...withMessage('validation.invalidDate')})
+  .datetime({offset: true, ...withMessage('inputErrors.invalidDate')})
   .pipe(z.coerce.date())
   .transform(instant => instant.toISOString());
 
 /** A number from 0 up to `QUANTITY_LIMIT` with at most 2 decimals. */
 export const quantitySchema = z
   .number()
-  .nonnegative(withMessage('validation.negative'))
-  .lt(QUANTITY_LIMIT, withMessage('validation.numberTooLarge'))
+  .nonnegative(withMessage('inputErrors.negative'))
+  .lt(QUANTITY_LIMIT, withMessage('inputErrors.numberTooLarge'))
   .refine(
     value => roundToHundredths(value) === value,
-    withMessage('validation.tooManyDecimals'),
+    withMessage('inputErrors.tooManyDecimals'),
   );
 
 export const positiveQuantitySchema = z
   .number()
-  .positive(withMessage('validation.notPositive'))
+  .positive(withMessage('inputErrors.notPositive'))
   .pipe(quantitySchema);
 
 /** A form refuses a date changed to the future, but keeps the `storedDate` of an existing record. */
@@ -96,7 +96,7 @@ export function checkFormDate(
   storedDate?: LocalDate,
 ): ValidationMessage | undefined {
   return date > today && date !== storedDate
-    ? 'validation.futureDate'
+    ? 'inputErrors.futureDate'
     : undefined;
 }
 

@@ -4,31 +4,31 @@ import type {NumberParseError} from '../utils/numberParser';
 /** The translation key of a validation error. */
 export type ValidationMessage =
   | NumberParseError
-  | 'validation.invalid'
-  | 'validation.invalidDate'
-  | 'validation.invalidTime'
-  | 'validation.futureDate'
-  | 'validation.duplicate'
-  | 'validation.unknownCycle'
-  | 'validation.notPositive'
-  | 'validation.negative'
-  | 'validation.notWholeNumber'
-  | 'validation.numberTooLarge'
-  | 'validation.titleTooLong'
-  | 'validation.noteTooLong'
-  | 'validation.bodyTooLong'
-  | 'validation.nullCharacter'
-  | 'validation.iftarNotAfterSuhoor'
-  | 'validation.makeupCountTooLarge'
-  | 'validation.tooManyPages'
-  | 'validation.tooManyParas'
-  | 'validation.ayahWithoutSurah'
-  | 'validation.ayahOutOfRange'
-  | 'validation.bookmarkOutsidePara'
-  | 'validation.progressAboveTarget'
-  | 'validation.goalStatusMismatch'
-  | 'validation.obligationMismatch'
-  | 'validation.invalidCurrency';
+  | 'inputErrors.invalid'
+  | 'inputErrors.invalidDate'
+  | 'inputErrors.invalidTime'
+  | 'inputErrors.futureDate'
+  | 'inputErrors.duplicate'
+  | 'inputErrors.unknownCycle'
+  | 'inputErrors.notPositive'
+  | 'inputErrors.negative'
+  | 'inputErrors.notWholeNumber'
+  | 'inputErrors.numberTooLarge'
+  | 'inputErrors.titleTooLong'
+  | 'inputErrors.noteTooLong'
+  | 'inputErrors.bodyTooLong'
+  | 'inputErrors.nullCharacter'
+  | 'inputErrors.iftarNotAfterSuhoor'
+  | 'inputErrors.makeupCountTooLarge'
+  | 'inputErrors.tooManyPages'
+  | 'inputErrors.tooManyParas'
+  | 'inputErrors.ayahWithoutSurah'
+  | 'inputErrors.ayahOutOfRange'
+  | 'inputErrors.bookmarkOutsidePara'
+  | 'inputErrors.progressAboveTarget'
+  | 'inputErrors.goalStatusMismatch'
+  | 'inputErrors.obligationMismatch'
+  | 'inputErrors.invalidCurrency';
 
 export type FieldErrorMap<Fields> = Partial<
   Record<keyof Fields, ValidationMessage>
@@ -50,8 +50,8 @@ export function withMessage(
 export const mapIssueToMessage: z.ZodErrorMap = (_issue, {data}) =>
   withMessage(
     data === undefined || data === null
-      ? 'validation.required'
-      : 'validation.invalid',
+      ? 'inputErrors.required'
+      : 'inputErrors.invalid',
   );
 
 /** Applies `schema` to `candidate` and reports the first error of each field. */

@@ -86,6 +86,7 @@ const CalendarScreen: React.FC = () => {
       headerAccessory={
         <ActionButton
           label={t('dates.today')}
+          accessibilityLabel={t('calendar.goToToday')}
           variant="tonal"
           isCompact
           onPress={showToday}

@@ -1,23 +1,32 @@
 import type {TranslationKey} from '../i18n/translationKey';
 import {invertChanges, type RecordChange} from '../model/recordChange';
+import type {RuntimeServices} from '../services/AppServices';
 import {undoOffered, writeFailed} from './feedbackSlice';
 import {changesCommitted} from './recordActions';
-import type {AppThunk} from './storeTypes';
+import type {AppThunk, RootState} from './storeTypes';
+
+/** Describes a write that depends on stored records, so that a failed read counts as a failed write. */
+export type ChangeBuilder = (
+  services: RuntimeServices,
+  state: RootState,
+) => RecordChange[];
 
 /**
- * Writes `changes` atomically, then applies them to the store. Returns false and
+ * Writes the changes atomically, then applies them to the store. Returns false and
  * reports the error if the write fails. `undoMessage` offers to undo the write.
  */
 export function commitChanges(
-  changes: RecordChange[],
+  source: RecordChange[] | ChangeBuilder,
   undoMessage?: TranslationKey,
 ): AppThunk<boolean> {
-  return (dispatch, _getState, {repository}) => {
-    if (changes.length === 0) {
-      return true;
-    }
+  return (dispatch, getState, services) => {
+    let changes: RecordChange[];
     try {
-      repository.applyChanges(changes);
+      changes = Array.isArray(source) ? source : source(services, getState());
+      if (changes.length === 0) {
+        return true;
+      }
+      services.repository.applyChanges(changes);
     } catch {
       dispatch(writeFailed());
       return false;
@@ -32,10 +41,7 @@ export function commitChanges(
 
 /** Restores the rows of the current undo offer, which that write then ends. */
 export function undoLastChange(): AppThunk<boolean> {
-  return (dispatch, getState) =>
-    dispatch(
-      commitChanges(
-        invertChanges(getState().feedback.undoOffer?.changes ?? []),
-      ),
-    );
+  return commitChanges((_services, {feedback}) =>
+    invertChanges(feedback.undoOffer?.changes ?? []),
+  );
 }

@@ -1,7 +1,7 @@
 import memoize from 'lodash-es/memoize';
 import {
   type DateParts,
-  type DateRange,
+  type DateInterval,
   fromDayNumber,
   type LocalDate,
   MS_PER_DAY,
@@ -64,7 +64,7 @@ export function getHijriMonthRange(
   year: number,
   month: number,
   hijriOffset: number,
-): DateRange {
+): DateInterval {
   return {
     start: convertFromHijri({year, month, day: 1}, hijriOffset),
     end: convertFromHijri({year, month: month + 1, day: 0}, hijriOffset),
@@ -74,7 +74,7 @@ export function getHijriMonthRange(
 export function getHijriYearRange(
   year: number,
   hijriOffset: number,
-): DateRange {
+): DateInterval {
   return {
     start: convertFromHijri({year, month: 1, day: 1}, hijriOffset),
     end: convertFromHijri({year: year + 1, month: 1, day: 0}, hijriOffset),

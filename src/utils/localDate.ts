@@ -11,7 +11,7 @@ export interface DateParts {
 }
 
 /** Both ends are inclusive. */
-export interface DateRange {
+export interface DateInterval {
   start: LocalDate;
   end: LocalDate;
 }
@@ -72,7 +72,7 @@ function getWeekStart(date: LocalDate, firstWeekday: number): LocalDate {
 }
 
 /** Returns the Gregorian month that is `monthOffset` months after the month of `date`. */
-export function getMonthRange(date: LocalDate, monthOffset = 0): DateRange {
+export function getMonthRange(date: LocalDate, monthOffset = 0): DateInterval {
   const {year, month} = parseLocalDate(date);
   return {
     start: buildLocalDate({year, month: month + monthOffset, day: 1}),
@@ -81,11 +81,14 @@ export function getMonthRange(date: LocalDate, monthOffset = 0): DateRange {
 }
 
 /** Returns the `dayCount` days that end on `end`. */
-export function getTrailingRange(end: LocalDate, dayCount: number): DateRange {
+export function getTrailingRange(
+  end: LocalDate,
+  dayCount: number,
+): DateInterval {
   return {start: shiftDate(end, 1 - dayCount), end};
 }
 
-export function listDates({start, end}: DateRange): LocalDate[] {
+export function listDates({start, end}: DateInterval): LocalDate[] {
   return Array.from({length: countDaysBetween(start, end) + 1}, (_, index) =>
     shiftDate(start, index),
   );
@@ -93,7 +96,7 @@ export function listDates({start, end}: DateRange): LocalDate[] {
 
 /** Lists the whole weeks that cover `range`, each starting on `firstWeekday`. */
 export function listWeeks(
-  range: DateRange,
+  range: DateInterval,
   firstWeekday: number,
 ): LocalDate[][] {
   const start = getWeekStart(range.start, firstWeekday);
@@ -104,7 +107,7 @@ export function listWeeks(
   return chunk(listDates({start, end}), DAYS_PER_WEEK);
 }
 
-export function isDateInRange(date: LocalDate, range: DateRange): boolean {
+export function isDateInRange(date: LocalDate, range: DateInterval): boolean {
   return date >= range.start && date <= range.end;
 }
 

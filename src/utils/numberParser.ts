@@ -1,10 +1,10 @@
 import {convertToWesternDigits} from './digits';
 
 export type NumberParseError =
-  | 'validation.required'
-  | 'validation.notANumber'
-  | 'validation.tooManyDecimals'
-  | 'validation.misplacedSeparator';
+  | 'inputErrors.required'
+  | 'inputErrors.notANumber'
+  | 'inputErrors.tooManyDecimals'
+  | 'inputErrors.misplacedSeparator';
 
 export type NumberParseResult =
   | {value: number; error?: undefined}
@@ -44,17 +44,17 @@ function normalizeSeparators(text: string): string {
 export function parseNumberInput(input: string): NumberParseResult {
   const text = normalizeCharacters(input);
   if (text === '') {
-    return {error: 'validation.required'};
+    return {error: 'inputErrors.required'};
   }
   if (!/^-?[\d., ]+$/.test(text) || !/\d/.test(text)) {
-    return {error: 'validation.notANumber'};
+    return {error: 'inputErrors.notANumber'};
   }
   const magnitude = normalizeSeparators(text.replace('-', ''));
   if (!/^\d*\.?\d*$/.test(magnitude)) {
-    return {error: 'validation.misplacedSeparator'};
+    return {error: 'inputErrors.misplacedSeparator'};
   }
   if (/\.\d{3}/.test(magnitude)) {
-    return {error: 'validation.tooManyDecimals'};
+    return {error: 'inputErrors.tooManyDecimals'};
   }
   // Subtracting from 0 reads "-0" as 0, not as negative zero.
   return {

@@ -57,6 +57,8 @@ const TYPEFACES = {
   compact: {en: sora, ur: plex, ar: plex},
   /** For text that holds only digits and symbols. */
   numeric: {en: sora, ur: sora, ar: plex},
+  /** For the user's text that starts in Latin script and continues in Arabic script. */
+  bilingual: {en: plex, ur: plex, ar: plex},
   /** For the Arabic names of paras and surahs. */
   calligraphy: {en: amiri, ur: amiri, ar: amiri},
 } satisfies Record<string, Record<Language, Typeface>>;

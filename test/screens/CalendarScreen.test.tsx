@@ -130,7 +130,7 @@ it('jumps back to today', async () => {
   await pressButton('Next month');
   await pressButton(/^Monday, 8 February/);
 
-  await pressButton('Today');
+  await pressButton('Go to today');
 
   expect(getDayCell(/^Sunday, 10 January/)).toBeSelected();
 });

@@ -31,21 +31,21 @@ it('ignores the direction marks of pasted text', () => {
 });
 
 it.each([
-  ['', 'validation.required'],
-  ['   ', 'validation.required'],
-  ['12.505', 'validation.tooManyDecimals'],
-  ['0,125', 'validation.tooManyDecimals'],
-  ['1,250.505', 'validation.tooManyDecimals'],
-  ['1e3', 'validation.notANumber'],
-  ['0x10', 'validation.notANumber'],
-  ['Infinity', 'validation.notANumber'],
-  ['$5', 'validation.notANumber'],
-  ['.', 'validation.notANumber'],
-  ['5-', 'validation.notANumber'],
-  ['1,2,3', 'validation.misplacedSeparator'],
-  ['1.2.3', 'validation.misplacedSeparator'],
-  ['12,34.5', 'validation.misplacedSeparator'],
-  ['1 2', 'validation.misplacedSeparator'],
+  ['', 'inputErrors.required'],
+  ['   ', 'inputErrors.required'],
+  ['12.505', 'inputErrors.tooManyDecimals'],
+  ['0,125', 'inputErrors.tooManyDecimals'],
+  ['1,250.505', 'inputErrors.tooManyDecimals'],
+  ['1e3', 'inputErrors.notANumber'],
+  ['0x10', 'inputErrors.notANumber'],
+  ['Infinity', 'inputErrors.notANumber'],
+  ['$5', 'inputErrors.notANumber'],
+  ['.', 'inputErrors.notANumber'],
+  ['5-', 'inputErrors.notANumber'],
+  ['1,2,3', 'inputErrors.misplacedSeparator'],
+  ['1.2.3', 'inputErrors.misplacedSeparator'],
+  ['12,34.5', 'inputErrors.misplacedSeparator'],
+  ['1 2', 'inputErrors.misplacedSeparator'],
 ])('rejects "%s" with %s', (input, error) => {
   expect(parseNumberInput(input)).toEqual({error});
 });

@@ -1,7 +1,7 @@
 import React, {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {useLocalization} from '../../contexts/LocalizationContext';
-import type {DateRange, LocalDate} from '../../utils/localDate';
+import type {DateInterval, LocalDate} from '../../utils/localDate';
 import LabeledField, {type LabeledFieldProps} from '../LabeledField';
 import PickerButton from '../PickerButton';
 import MonthGrid from './MonthGrid';
@@ -10,7 +10,7 @@ interface DateInputProps extends LabeledFieldProps {
   value: LocalDate | null;
   onChange(date: LocalDate): void;
   onClear?(): void;
-  enabledRange: Partial<DateRange>;
+  enabledRange: Partial<DateInterval>;
 }
 
 /** A date field whose month grid opens in line, so that it needs no second sheet. */

@@ -4,7 +4,7 @@ import {useLocalization} from '../../contexts/LocalizationContext';
 import {spacingScale} from '../../utils/designTokens';
 import {getFirstWeekday} from '../../utils/language';
 import {
-  type DateRange,
+  type DateInterval,
   getMonthRange,
   isDateInRange,
   listWeeks,
@@ -28,7 +28,7 @@ interface MonthGridProps {
   onDatePress(date: LocalDate): void;
   selectedDate?: LocalDate | null;
   /** Dates outside it cannot be pressed. */
-  enabledRange?: Partial<DateRange>;
+  enabledRange?: Partial<DateInterval>;
   getAppearance?(date: LocalDate): DayAppearance;
 }
 

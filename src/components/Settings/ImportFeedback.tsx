@@ -28,7 +28,7 @@ const ImportFeedback: React.FC<ImportFeedbackProps> = ({
       ...(field === undefined ? [] : [t('backup.fieldName', {field})]),
     ]);
     const reason = t(
-      message === 'validation.required' ? 'backup.missingValue' : message,
+      message === 'inputErrors.required' ? 'backup.missingValue' : message,
     );
     return t('backup.rejections.invalidRecord', {location, reason});
   };

@@ -58,7 +58,7 @@ function findDuplicate(backup: Backup): InvalidRecord | undefined {
           section,
           index,
           field: fields.join(', '),
-          message: 'validation.duplicate',
+          message: 'inputErrors.duplicate',
         };
       }
       seenKeys.add(key);
@@ -78,7 +78,7 @@ function findUnknownCycle(backup: Backup): InvalidRecord | undefined {
         section,
         index,
         field: 'cycleId',
-        message: 'validation.unknownCycle',
+        message: 'inputErrors.unknownCycle',
       };
     }
   }

@@ -21,7 +21,7 @@ export function getObligation(type: CharityType): Obligation {
 /** A decimal string, normalized to 2 decimals. */
 const amountSchema = z
   .string()
-  .regex(/^-?\d+(\.\d+)?$/, withMessage('validation.notANumber'))
+  .regex(/^-?\d+(\.\d+)?$/, withMessage('inputErrors.notANumber'))
   .transform(Number)
   .pipe(positiveQuantitySchema)
   .transform(amount => amount.toFixed(2));
@@ -35,13 +35,13 @@ export const charityRecordSchema = z
     // Any well-formed code is valid, so that a record outlives its currency.
     currency: z
       .string()
-      .regex(/^[A-Z]{3}$/, withMessage('validation.invalidCurrency')),
+      .regex(/^[A-Z]{3}$/, withMessage('inputErrors.invalidCurrency')),
     date: dateSchema,
     note: allowAbsent(noteSchema),
   })
   .refine(
     ({type, obligation}) => obligation === getObligation(type),
-    withMessage('validation.obligationMismatch', 'obligation'),
+    withMessage('inputErrors.obligationMismatch', 'obligation'),
   );
 
 export type CharityRecord = z.infer<typeof charityRecordSchema>;

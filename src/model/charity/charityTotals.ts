@@ -3,7 +3,7 @@ import orderBy from 'lodash-es/orderBy';
 import sumBy from 'lodash-es/sumBy';
 import {getHijriYearRange} from '../../utils/hijriDate';
 import {fromHundredths} from '../../utils/hundredths';
-import type {DateRange, LocalDate} from '../../utils/localDate';
+import type {DateInterval, LocalDate} from '../../utils/localDate';
 import {
   type CharityType,
   getObligation,
@@ -27,7 +27,7 @@ export function getCountedYearRange(
   hijriYear: number,
   today: LocalDate,
   hijriOffset: number,
-): DateRange {
+): DateInterval {
   const {start, end} = getHijriYearRange(hijriYear, hijriOffset);
   return {start, end: end < today ? end : today};
 }

@@ -1,5 +1,9 @@
 import {isRamadan} from '../../utils/hijriDate';
-import {type DateRange, listDates, type LocalDate} from '../../utils/localDate';
+import {
+  type DateInterval,
+  listDates,
+  type LocalDate,
+} from '../../utils/localDate';
 import type {RecordChange} from '../recordChange';
 import {
   createFastLog,
@@ -36,7 +40,7 @@ function planDateChange(
 
 export function planExcusedFasts(
   fastLogs: FastLog[],
-  range: DateRange,
+  range: DateInterval,
   isExcused: boolean,
   hijriOffset: number,
 ): ExcusedFastPlan {

@@ -32,7 +32,7 @@ export const fastLogSchema = z
   .refine(
     ({suhoorTime, iftarTime}) =>
       !suhoorTime || !iftarTime || iftarTime > suhoorTime,
-    withMessage('validation.iftarNotAfterSuhoor', 'iftarTime'),
+    withMessage('inputErrors.iftarNotAfterSuhoor', 'iftarTime'),
   );
 
 export type FastLog = z.infer<typeof fastLogSchema>;

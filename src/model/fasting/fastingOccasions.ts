@@ -6,7 +6,7 @@ import {
   isRamadan,
 } from '../../utils/hijriDate';
 import {
-  type DateRange,
+  type DateInterval,
   DAYS_PER_WEEK,
   getWeekday,
   isDateInRange,
@@ -33,7 +33,7 @@ export type SunnahFast = (typeof SUNNAH_FASTS)[number];
 
 export const SHAWWAL_FAST_COUNT = 6;
 
-export interface FastingOccasion extends DateRange {
+export interface FastingOccasion extends DateInterval {
   id: SunnahFast | 'ramadan';
 }
 

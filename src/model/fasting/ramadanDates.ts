@@ -6,7 +6,7 @@ import {
 } from '../../utils/hijriDate';
 import {
   countDaysBetween,
-  type DateRange,
+  type DateInterval,
   type LocalDate,
   shiftDate,
 } from '../../utils/localDate';
@@ -14,7 +14,7 @@ import {
 export function getRamadanRange(
   hijriYear: number,
   hijriOffset: number,
-): DateRange {
+): DateInterval {
   return getHijriMonthRange(hijriYear, HIJRI_MONTH.ramadan, hijriOffset);
 }
 
@@ -31,7 +31,7 @@ export function getLatestRamadanYear(
 export function getNextRamadanRange(
   date: LocalDate,
   hijriOffset: number,
-): DateRange {
+): DateInterval {
   return getRamadanRange(
     getLatestRamadanYear(date, hijriOffset) + 1,
     hijriOffset,

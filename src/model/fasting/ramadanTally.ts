@@ -2,7 +2,7 @@ import rangeRight from 'lodash-es/rangeRight';
 import {convertToHijri} from '../../utils/hijriDate';
 import {
   countDaysBetween,
-  type DateRange,
+  type DateInterval,
   isDateInRange,
   type LocalDate,
   shiftDate,
@@ -19,7 +19,7 @@ export interface RamadanTally {
   dayCount: number;
 }
 
-function widenByTolerance({start, end}: DateRange): DateRange {
+function widenByTolerance({start, end}: DateInterval): DateInterval {
   return {
     start: shiftDate(start, -SIGHTING_TOLERANCE_DAYS),
     end: shiftDate(end, SIGHTING_TOLERANCE_DAYS),

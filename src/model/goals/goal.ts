@@ -37,12 +37,12 @@ export const goalSchema = z
   })
   .refine(
     ({progress, target}) => progress <= target,
-    withMessage('validation.progressAboveTarget', 'progress'),
+    withMessage('inputErrors.progressAboveTarget', 'progress'),
   )
   .refine(
     ({status, progress, target}) =>
       status === 'archived' || (status === 'completed') === progress >= target,
-    withMessage('validation.goalStatusMismatch', 'status'),
+    withMessage('inputErrors.goalStatusMismatch', 'status'),
   );
 
 export type Goal = z.infer<typeof goalSchema>;

@@ -54,19 +54,19 @@ export function checkBookmark(
 ): ValidationMessage | undefined {
   const {bookmarkSurah, bookmarkAyah} = bookmark;
   if (bookmarkSurah === null) {
-    return bookmarkAyah === null ? undefined : 'validation.ayahWithoutSurah';
+    return bookmarkAyah === null ? undefined : 'inputErrors.ayahWithoutSurah';
   }
   if (bookmarkAyah !== null && !isAyahInSurah(bookmarkSurah, bookmarkAyah)) {
-    return 'validation.ayahOutOfRange';
+    return 'inputErrors.ayahOutOfRange';
   }
-  return isInPara(bookmark) ? undefined : 'validation.bookmarkOutsidePara';
+  return isInPara(bookmark) ? undefined : 'inputErrors.bookmarkOutsidePara';
 }
 
 /** Returns the para of the bookmark's surah and ayah, keeping the current para if it fits. */
 export function findBookmarkPara(bookmark: Bookmark): number {
   const {bookmarkPara, bookmarkSurah: surah, bookmarkAyah: ayah} = bookmark;
   return surah !== null &&
-    checkBookmark(bookmark) === 'validation.bookmarkOutsidePara'
+    checkBookmark(bookmark) === 'inputErrors.bookmarkOutsidePara'
     ? findParas({surah, ayah: ayah ?? 1})[0]
     : bookmarkPara;
 }

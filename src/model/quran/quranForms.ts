@@ -77,7 +77,7 @@ export function findLocationPara(
 ): number {
   const bookmark = {...readFormBookmark(values), bookmarkPara: chosenPara};
   return values.bookmarkSurah === null ||
-    checkBookmark(bookmark) === 'validation.ayahOutOfRange'
+    checkBookmark(bookmark) === 'inputErrors.ayahOutOfRange'
     ? values.bookmarkPara
     : findBookmarkPara(bookmark);
 }
@@ -90,6 +90,6 @@ export function parseBookmarkForm(
   return validateFormRecord(
     quranCycleSchema,
     {...cycle, ...readFormBookmark(values)},
-    {bookmarkAyah: error === 'validation.required' ? undefined : error},
+    {bookmarkAyah: error === 'inputErrors.required' ? undefined : error},
   );
 }

@@ -23,7 +23,7 @@ const surahSchema = z.number().int().min(1).max(SURAH_COUNT);
 
 const pageCountSchema = positiveQuantitySchema.refine(
   pages => pages <= MUSHAF_PAGE_COUNT,
-  withMessage('validation.tooManyPages'),
+  withMessage('inputErrors.tooManyPages'),
 );
 
 export const quranCycleSchema = z
@@ -34,7 +34,7 @@ export const quranCycleSchema = z
     bookmarkPara: paraSchema,
     bookmarkSurah: allowAbsent(surahSchema),
     bookmarkAyah: allowAbsent(
-      z.number().int(withMessage('validation.notWholeNumber')),
+      z.number().int(withMessage('inputErrors.notWholeNumber')),
     ),
     targetDate: allowAbsent(dateSchema),
   })
@@ -67,11 +67,11 @@ export const quranGoalSchema = z
   .refine(
     ({unit, dailyTarget}) =>
       unit !== 'pages' || dailyTarget <= MUSHAF_PAGE_COUNT,
-    withMessage('validation.tooManyPages', 'dailyTarget'),
+    withMessage('inputErrors.tooManyPages', 'dailyTarget'),
   )
   .refine(
     ({unit, dailyTarget}) => unit !== 'paras' || dailyTarget <= PARA_COUNT,
-    withMessage('validation.tooManyParas', 'dailyTarget'),
+    withMessage('inputErrors.tooManyParas', 'dailyTarget'),
   );
 
 export type QuranCycle = z.infer<typeof quranCycleSchema>;

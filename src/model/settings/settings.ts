@@ -33,11 +33,11 @@ export const settingsSchema = z.object({
   priorMakeupFastCount: allowAbsent(
     z
       .number()
-      .int(withMessage('validation.notWholeNumber'))
-      .nonnegative(withMessage('validation.negative'))
+      .int(withMessage('inputErrors.notWholeNumber'))
+      .nonnegative(withMessage('inputErrors.negative'))
       .max(
         MAX_PRIOR_MAKEUP_FAST_COUNT,
-        withMessage('validation.makeupCountTooLarge'),
+        withMessage('inputErrors.makeupCountTooLarge'),
       ),
   ).transform(count => count ?? 0),
 });

@@ -5,7 +5,7 @@ import {
   type Obligation,
 } from '../../model/charity/charityRecord';
 import type {CharitySubtotal} from '../../model/charity/charityTotals';
-import type {DateRange, LocalDate} from '../../utils/localDate';
+import type {DateInterval, LocalDate} from '../../utils/localDate';
 import {queryRecords} from './recordStatements';
 import type {SqlDriver} from './SqlDriver';
 
@@ -15,7 +15,7 @@ export interface CharityQueries {
     obligation: Obligation | null,
     limit: number,
   ): CharityRecord[];
-  readCharitySubtotals(range: DateRange): CharitySubtotal[];
+  readCharitySubtotals(range: DateInterval): CharitySubtotal[];
   readFirstCharityDate(): LocalDate | null;
   /** The most recently used first. */
   readUsedCurrencies(): string[];

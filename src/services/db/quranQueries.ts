@@ -1,6 +1,6 @@
 import type {ParaPageTotal} from '../../model/quran/cycleProgress';
 import type {ParaProgress, ReadingLog} from '../../model/quran/quranRecords';
-import type {DateRange} from '../../utils/localDate';
+import type {DateInterval} from '../../utils/localDate';
 import {queryRecords} from './recordStatements';
 import type {SqlDriver} from './SqlDriver';
 
@@ -8,7 +8,7 @@ export interface QuranQueries {
   /** Ordered by para. */
   readParaProgress(cycleId: string): ParaProgress[];
   /** The readings of all cycles, oldest first. */
-  readReadingLogs(range: DateRange): ReadingLog[];
+  readReadingLogs(range: DateInterval): ReadingLog[];
   /** The readings of `cycleId`, or of all cycles when it is undefined, newest first. */
   readLatestReadingLogs(limit: number, cycleId?: string): ReadingLog[];
   /** The pages read of each para that has a reading. */

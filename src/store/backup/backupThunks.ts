@@ -89,12 +89,14 @@ export function importBackup(
     const journalLock =
       getState().settings.journalLock ||
       (backup.settings.journalLock && canLock);
-    const records = convertToRecordSet(backup, {
-      settings: [{...backup.settings, journalLock, onboarded: true}],
-      lastExport: repository.readCollection('lastExport'),
-    });
+    const settings = [{...backup.settings, journalLock, onboarded: true}];
     return dispatch(
-      replaceDatabase(() => repository.replaceAllRecords(records)),
+      replaceDatabase(() => {
+        const lastExport = repository.readCollection('lastExport');
+        repository.replaceAllRecords(
+          convertToRecordSet(backup, {settings, lastExport}),
+        );
+      }),
     );
   };
 }

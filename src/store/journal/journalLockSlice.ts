@@ -3,13 +3,13 @@ import type {RootState} from '../storeTypes';
 
 export const journalLockSlice = createSlice({
   name: 'journalLock',
-  initialState: {isAuthenticated: false},
+  initialState: {isUnlocked: false},
   reducers: {
     journalUnlocked: state => {
-      state.isAuthenticated = true;
+      state.isUnlocked = true;
     },
     journalLocked: state => {
-      state.isAuthenticated = false;
+      state.isUnlocked = false;
     },
   },
 });
@@ -17,5 +17,5 @@ export const journalLockSlice = createSlice({
 export const {journalUnlocked, journalLocked} = journalLockSlice.actions;
 
 export function selectIsJournalLocked(state: RootState): boolean {
-  return state.settings.journalLock && !state.journalLock.isAuthenticated;
+  return state.settings.journalLock && !state.journalLock.isUnlocked;
 }

@@ -25,28 +25,23 @@ function buildDraftDeletion(
 }
 
 export function saveJournalEntry(next: JournalEntry): AppThunk<boolean> {
-  return (dispatch, _getState, {repository}) => {
+  return commitChanges(({repository}) => {
     const previous = repository.readJournalEntry(next.id);
-    return dispatch(
-      commitChanges([
-        {collection: 'journalEntries', previous, next},
-        ...buildDraftDeletion(repository, previous?.id ?? null),
-      ]),
-    );
-  };
+    return [
+      {collection: 'journalEntries', previous, next},
+      ...buildDraftDeletion(repository, previous?.id ?? null),
+    ];
+  });
 }
 
 export function deleteJournalEntry(previous: JournalEntry): AppThunk<boolean> {
-  return (dispatch, _getState, {repository}) =>
-    dispatch(
-      commitChanges(
-        [
-          {collection: 'journalEntries', previous, next: null},
-          ...buildDraftDeletion(repository, previous.id),
-        ],
-        'journal.deleted',
-      ),
-    );
+  return commitChanges(
+    ({repository}) => [
+      {collection: 'journalEntries', previous, next: null},
+      ...buildDraftDeletion(repository, previous.id),
+    ],
+    'journal.deleted',
+  );
 }
 
 /** Stores `next`, or drops the draft of `entry` when `next` no longer differs from it. */
@@ -54,32 +49,22 @@ export function saveDraft(
   next: JournalDraft,
   entry: JournalEntry | null,
 ): AppThunk<boolean> {
-  return (dispatch, _getState, {repository}) => {
+  return commitChanges(({repository}) => {
     if (!hasDraftChanges(next, entry)) {
-      return dispatch(
-        commitChanges(buildDraftDeletion(repository, next.entryId)),
-      );
+      return buildDraftDeletion(repository, next.entryId);
     }
     const previous = readDraft(repository);
-    return (
-      isEqual(previous, next) ||
-      dispatch(commitChanges([{collection: 'journalDraft', previous, next}]))
-    );
-  };
+    return isEqual(previous, next)
+      ? []
+      : [{collection: 'journalDraft', previous, next}];
+  });
 }
 
 export function discardDraft(): AppThunk<boolean> {
-  return (dispatch, _getState, {repository}) =>
-    dispatch(
-      commitChanges(
-        [
-          {
-            collection: 'journalDraft',
-            previous: readDraft(repository),
-            next: null,
-          },
-        ],
-        'journal.draft.discarded',
-      ),
-    );
+  return commitChanges(
+    ({repository}) => [
+      {collection: 'journalDraft', previous: readDraft(repository), next: null},
+    ],
+    'journal.draft.discarded',
+  );
 }

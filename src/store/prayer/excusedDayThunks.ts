@@ -1,11 +1,11 @@
 import {planExcusedFasts} from '../../model/fasting/excusedFasts';
 import type {RecordChange} from '../../model/recordChange';
-import {type DateRange, listDates} from '../../utils/localDate';
+import {type DateInterval, listDates} from '../../utils/localDate';
 import {commitChanges} from '../commitChanges';
 import type {AppThunk} from '../storeTypes';
 import {selectIsExcused} from './prayerSelectors';
 
-export interface ExcusedDaysRequest extends DateRange {
+export interface ExcusedDaysRequest extends DateInterval {
   /** False clears the range. */
   isExcused: boolean;
   /** Does the same to the range's Ramadan fasts. */

@@ -1,40 +1,37 @@
 import {
   buildDayStatusMap,
+  type DayStatusMap,
   getNextStatus,
   listUnsetFardPrayers,
   type Prayer,
   type PrayerLog,
   type PrayerLogStatus,
 } from '../../model/prayer/prayerLog';
-import type {RecordChange} from '../../model/recordChange';
 import {createRecordId} from '../../model/recordId';
 import type {LocalDate} from '../../utils/localDate';
-import {commitChanges} from '../commitChanges';
+import {type ChangeBuilder, commitChanges} from '../commitChanges';
 import type {AppThunk} from '../storeTypes';
+import {selectRecentDayStatuses} from './prayerSelectors';
 
-function readDayLogs(date: LocalDate): AppThunk<PrayerLog[]> {
-  return (_dispatch, getState, {repository}) => {
-    const {recentStart, recentLogs} = getState().prayer;
-    return date >= recentStart
-      ? recentLogs.filter(log => log.date === date)
-      : repository.readPrayerLogs({start: date, end: date});
-  };
-}
-
-/** An undefined `status` unsets the prayer. */
-function buildStatusChange(
+/** Gives `status` to the prayers that `listPrayers` picks from the day. Undefined unsets them. */
+function buildStatusChanges(
   date: LocalDate,
-  prayer: Prayer,
   status: PrayerLogStatus | undefined,
-): AppThunk<RecordChange> {
-  return (dispatch, _getState, {clock}) => {
-    const previous =
-      dispatch(readDayLogs(date)).find(log => log.prayer === prayer) ?? null;
-    const id = previous?.id ?? createRecordId();
-    const next = status
-      ? {id, date, prayer, status, updatedAt: clock.getTimestamp()}
-      : null;
-    return {collection: 'prayerLogs', previous, next};
+  listPrayers: (statuses: DayStatusMap) => Prayer[],
+): ChangeBuilder {
+  return ({repository, clock}, {prayer: {recentStart, recentLogs}}) => {
+    const dayLogs =
+      date >= recentStart
+        ? recentLogs.filter(log => log.date === date)
+        : repository.readPrayerLogs({start: date, end: date});
+    return listPrayers(buildDayStatusMap(dayLogs)).map(prayer => {
+      const previous = dayLogs.find(log => log.prayer === prayer) ?? null;
+      const id = previous?.id ?? createRecordId();
+      const next = status
+        ? {id, date, prayer, status, updatedAt: clock.getTimestamp()}
+        : null;
+      return {collection: 'prayerLogs', previous, next};
+    });
   };
 }
 
@@ -43,32 +40,27 @@ export function savePrayerLog(
   prayer: Prayer,
   status: PrayerLogStatus,
 ): AppThunk<boolean> {
-  return dispatch =>
-    dispatch(
-      commitChanges([dispatch(buildStatusChange(date, prayer, status))]),
-    );
+  return commitChanges(buildStatusChanges(date, status, () => [prayer]));
 }
 
 export function deletePrayerLog(
   date: LocalDate,
   prayer: Prayer,
 ): AppThunk<boolean> {
-  return dispatch =>
-    dispatch(
-      commitChanges(
-        [dispatch(buildStatusChange(date, prayer, undefined))],
-        'prayer.undo.cleared',
-      ),
-    );
+  return commitChanges(
+    buildStatusChanges(date, undefined, () => [prayer]),
+    'prayer.undo.cleared',
+  );
 }
 
+/** `date` is today or one of the 30 days before it. */
 export function cyclePrayerStatus(
   date: LocalDate,
   prayer: Prayer,
 ): AppThunk<boolean> {
-  return dispatch => {
+  return (dispatch, getState) => {
     const status = getNextStatus(
-      buildDayStatusMap(dispatch(readDayLogs(date)))[prayer],
+      selectRecentDayStatuses(getState(), date)[prayer],
     );
     return dispatch(
       status
@@ -79,23 +71,15 @@ export function cyclePrayerStatus(
 }
 
 export function markRemainingPrayers(date: LocalDate): AppThunk<boolean> {
-  return dispatch => {
-    const unsetPrayers = listUnsetFardPrayers(
-      buildDayStatusMap(dispatch(readDayLogs(date))),
-    );
-    const changes = unsetPrayers.map(prayer =>
-      dispatch(buildStatusChange(date, prayer, 'on_time')),
-    );
-    return dispatch(commitChanges(changes, 'prayer.undo.remainingMarked'));
-  };
+  return commitChanges(
+    buildStatusChanges(date, 'on_time', listUnsetFardPrayers),
+    'prayer.undo.remainingMarked',
+  );
 }
 
 export function makeUpPrayer({date, prayer}: PrayerLog): AppThunk<boolean> {
-  return dispatch =>
-    dispatch(
-      commitChanges(
-        [dispatch(buildStatusChange(date, prayer, 'qada'))],
-        'prayer.undo.madeUp',
-      ),
-    );
+  return commitChanges(
+    buildStatusChanges(date, 'qada', () => [prayer]),
+    'prayer.undo.madeUp',
+  );
 }

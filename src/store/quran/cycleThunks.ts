@@ -100,8 +100,7 @@ export function recordProgress(
 
 /** Takes back the mark of a done para, and with it the completion of the cycle. */
 export function reopenPara(para: number): AppThunk<boolean> {
-  return (dispatch, getState, {repository}) => {
-    const state = getState();
+  return commitChanges(({repository}, state) => {
     const cycleChange = buildCycleChange(state, cycle => ({
       ...cycle,
       completedAt: null,
@@ -116,10 +115,8 @@ export function reopenPara(para: number): AppThunk<boolean> {
       para,
       hasReadings ? 'in_progress' : 'not_started',
     );
-    return dispatch(
-      commitChanges([cycleChange, paraChange], 'quran.undo.reopened'),
-    );
-  };
+    return [cycleChange, paraChange];
+  }, 'quran.undo.reopened');
 }
 
 /** The new cycle archives the current one by being created after it. */

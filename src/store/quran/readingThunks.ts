@@ -44,20 +44,14 @@ export function updateReading(
   reading: ReadingLog,
   fields: ReadingFields,
 ): AppThunk<boolean> {
-  return (dispatch, _getState, {repository}) =>
-    dispatch(
-      commitChanges(
-        buildReadingChanges(repository, reading, {...reading, ...fields}),
-      ),
-    );
+  return commitChanges(({repository}) =>
+    buildReadingChanges(repository, reading, {...reading, ...fields}),
+  );
 }
 
 export function deleteReading(reading: ReadingLog): AppThunk<boolean> {
-  return (dispatch, _getState, {repository}) =>
-    dispatch(
-      commitChanges(
-        buildReadingChanges(repository, reading, null),
-        'quran.undo.readingDeleted',
-      ),
-    );
+  return commitChanges(
+    ({repository}) => buildReadingChanges(repository, reading, null),
+    'quran.undo.readingDeleted',
+  );
 }

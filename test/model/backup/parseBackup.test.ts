@@ -98,31 +98,31 @@ describe('a rejected file', () => {
   });
 
   it.each([
-    ['prayerLogs', 2, 'date', '2027-02-30', 'validation.invalidDate'],
-    ['prayerLogs', 0, 'status', 'late', 'validation.invalid'],
-    ['prayerLogs', 0, 'id', '', 'validation.invalid'],
-    ['prayerLogs', 1, 'id', 'prayer-1', 'validation.duplicate'],
-    ['fastLogs', 1, 'date', '2027-02-08', 'validation.duplicate'],
-    ['fastLogs', 1, 'iftarTime', '05:20', 'validation.iftarNotAfterSuhoor'],
-    ['fastLogs', 1, 'suhoorTime', '24:00', 'validation.invalidTime'],
-    ['fastLogs', 1, 'note', 'a\0b', 'validation.nullCharacter'],
-    ['quranCycles', 0, 'bookmarkAyah', 287, 'validation.ayahOutOfRange'],
-    ['paraProgress', 1, 'cycleId', 'cycle-9', 'validation.unknownCycle'],
-    ['readingLogs', 1, 'cycleId', 'cycle-9', 'validation.unknownCycle'],
-    ['readingLogs', 1, 'id', 'reading-1', 'validation.duplicate'],
-    ['readingLogs', 0, 'pages', 605, 'validation.tooManyPages'],
-    ['journalEntries', 0, 'body', undefined, 'validation.required'],
-    ['journalEntries', 0, 'createdAt', 'yesterday', 'validation.invalidDate'],
-    ['goals', 0, 'progress', 31, 'validation.progressAboveTarget'],
-    ['goals', 0, 'status', 'completed', 'validation.goalStatusMismatch'],
-    ['charityRecords', 0, 'amount', '12.505', 'validation.tooManyDecimals'],
-    ['charityRecords', 0, 'amount', '0', 'validation.notPositive'],
+    ['prayerLogs', 2, 'date', '2027-02-30', 'inputErrors.invalidDate'],
+    ['prayerLogs', 0, 'status', 'late', 'inputErrors.invalid'],
+    ['prayerLogs', 0, 'id', '', 'inputErrors.invalid'],
+    ['prayerLogs', 1, 'id', 'prayer-1', 'inputErrors.duplicate'],
+    ['fastLogs', 1, 'date', '2027-02-08', 'inputErrors.duplicate'],
+    ['fastLogs', 1, 'iftarTime', '05:20', 'inputErrors.iftarNotAfterSuhoor'],
+    ['fastLogs', 1, 'suhoorTime', '24:00', 'inputErrors.invalidTime'],
+    ['fastLogs', 1, 'note', 'a\0b', 'inputErrors.nullCharacter'],
+    ['quranCycles', 0, 'bookmarkAyah', 287, 'inputErrors.ayahOutOfRange'],
+    ['paraProgress', 1, 'cycleId', 'cycle-9', 'inputErrors.unknownCycle'],
+    ['readingLogs', 1, 'cycleId', 'cycle-9', 'inputErrors.unknownCycle'],
+    ['readingLogs', 1, 'id', 'reading-1', 'inputErrors.duplicate'],
+    ['readingLogs', 0, 'pages', 605, 'inputErrors.tooManyPages'],
+    ['journalEntries', 0, 'body', undefined, 'inputErrors.required'],
+    ['journalEntries', 0, 'createdAt', 'yesterday', 'inputErrors.invalidDate'],
+    ['goals', 0, 'progress', 31, 'inputErrors.progressAboveTarget'],
+    ['goals', 0, 'status', 'completed', 'inputErrors.goalStatusMismatch'],
+    ['charityRecords', 0, 'amount', '12.505', 'inputErrors.tooManyDecimals'],
+    ['charityRecords', 0, 'amount', '0', 'inputErrors.notPositive'],
     [
       'charityRecords',
       0,
       'obligation',
       'voluntary',
-      'validation.obligationMismatch',
+      'inputErrors.obligationMismatch',
     ],
   ])(
     'names %s[%i].%s when it is %j',
@@ -154,7 +154,7 @@ describe('a rejected file', () => {
           section,
           index,
           field,
-          message: 'validation.duplicate',
+          message: 'inputErrors.duplicate',
         },
       });
     },
@@ -165,7 +165,7 @@ describe('a rejected file', () => {
       cause: 'invalidRecord',
       section: 'settings',
       field: 'hijriOffset',
-      message: 'validation.invalid',
+      message: 'inputErrors.invalid',
     });
   });
 
@@ -173,7 +173,7 @@ describe('a rejected file', () => {
     expect(parseEditedSample({journalEntries: undefined}).rejection).toEqual({
       cause: 'invalidRecord',
       section: 'journalEntries',
-      message: 'validation.required',
+      message: 'inputErrors.required',
     });
   });
 });

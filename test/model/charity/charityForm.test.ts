@@ -35,15 +35,15 @@ it.each([
 });
 
 it.each([
-  ['', 'validation.required'],
-  ['0', 'validation.notPositive'],
-  ['-5', 'validation.notPositive'],
-  ['12.505', 'validation.tooManyDecimals'],
-  ['0,125', 'validation.tooManyDecimals'],
-  ['1e3', 'validation.notANumber'],
-  ['1,2,3', 'validation.misplacedSeparator'],
-  ['100000000000', 'validation.numberTooLarge'],
-  ['1000000000000000000000', 'validation.numberTooLarge'],
+  ['', 'inputErrors.required'],
+  ['0', 'inputErrors.notPositive'],
+  ['-5', 'inputErrors.notPositive'],
+  ['12.505', 'inputErrors.tooManyDecimals'],
+  ['0,125', 'inputErrors.tooManyDecimals'],
+  ['1e3', 'inputErrors.notANumber'],
+  ['1,2,3', 'inputErrors.misplacedSeparator'],
+  ['100000000000', 'inputErrors.numberTooLarge'],
+  ['1000000000000000000000', 'inputErrors.numberTooLarge'],
 ])('refuses the amount "%s" with %s', (amount, expectedError) => {
   expect(parseCharityFields({amount}).errors).toEqual({amount: expectedError});
 });
@@ -58,13 +58,13 @@ it('accepts a note of 2,000 characters', () => {
 
 it('refuses a note of 2,001 characters', () => {
   expect(parseCharityFields({note: 'a'.repeat(2001)}).errors).toEqual({
-    note: 'validation.noteTooLong',
+    note: 'inputErrors.noteTooLong',
   });
 });
 
 it('refuses a future date', () => {
   expect(parseCharityFields({date: '2027-01-11'}).errors).toEqual({
-    date: 'validation.futureDate',
+    date: 'inputErrors.futureDate',
   });
 });
 

@@ -17,7 +17,7 @@ describe('fastLogSchema', () => {
     ['05:00', '05:00'],
   ])('rejects Suhoor %s with Iftar %s', (suhoorTime, iftarTime) => {
     expect(getErrors({suhoorTime, iftarTime})).toEqual({
-      iftarTime: 'validation.iftarNotAfterSuhoor',
+      iftarTime: 'inputErrors.iftarNotAfterSuhoor',
     });
   });
 
@@ -32,7 +32,7 @@ describe('fastLogSchema', () => {
 
   it.each(['5:00', '24:00', '05:60'])('rejects the time %s', suhoorTime => {
     expect(getErrors({suhoorTime})).toEqual({
-      suhoorTime: 'validation.invalidTime',
+      suhoorTime: 'inputErrors.invalidTime',
     });
   });
 
@@ -42,7 +42,7 @@ describe('fastLogSchema', () => {
 
   it('rejects a note of 2,001 characters', () => {
     expect(getErrors({note: 'a'.repeat(2001)})).toEqual({
-      note: 'validation.noteTooLong',
+      note: 'inputErrors.noteTooLong',
     });
   });
 });

@@ -77,10 +77,10 @@ describe('the count owed from before', () => {
   });
 
   it.each([
-    ['', 'validation.required'],
-    ['-1', 'validation.negative'],
-    ['1.5', 'validation.notWholeNumber'],
-    ['100000', 'validation.makeupCountTooLarge'],
+    ['', 'inputErrors.required'],
+    ['-1', 'inputErrors.negative'],
+    ['1.5', 'inputErrors.notWholeNumber'],
+    ['100000', 'inputErrors.makeupCountTooLarge'],
   ])('rejects "%s" with %s', (count, message) => {
     expect(parsePriorMakeupCountForm({count})).toEqual({
       errors: {priorMakeupFastCount: message},

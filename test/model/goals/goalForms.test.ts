@@ -48,11 +48,11 @@ describe('parseGoalForm', () => {
   });
 
   it.each([
-    ['', 'validation.required'],
-    ['0', 'validation.notPositive'],
-    ['-5', 'validation.notPositive'],
-    ['12.505', 'validation.tooManyDecimals'],
-    ['100000000000', 'validation.numberTooLarge'],
+    ['', 'inputErrors.required'],
+    ['0', 'inputErrors.notPositive'],
+    ['-5', 'inputErrors.notPositive'],
+    ['12.505', 'inputErrors.tooManyDecimals'],
+    ['100000000000', 'inputErrors.numberTooLarge'],
   ])('refuses the target "%s" with %s alone', (target, expectedError) => {
     expect(parseGoalFields({target, progress: '3'}).errors).toEqual({
       target: expectedError,
@@ -61,7 +61,7 @@ describe('parseGoalForm', () => {
 
   it('refuses a blank title', () => {
     expect(parseGoalFields({title: '  '}).errors).toEqual({
-      title: 'validation.required',
+      title: 'inputErrors.required',
     });
   });
 
@@ -71,13 +71,13 @@ describe('parseGoalForm', () => {
 
   it.each(['title', 'unit'])('refuses a %s of 201 characters', field => {
     expect(parseGoalFields({[field]: 'a'.repeat(201)}).errors).toEqual({
-      [field]: 'validation.titleTooLong',
+      [field]: 'inputErrors.titleTooLong',
     });
   });
 
   it('refuses a negative progress', () => {
     expect(parseGoalFields({progress: '-1'}).errors).toEqual({
-      progress: 'validation.negative',
+      progress: 'inputErrors.negative',
     });
   });
 
@@ -124,10 +124,10 @@ describe('parseProgressForm', () => {
   });
 
   it.each([
-    ['', 'validation.required'],
-    ['0', 'validation.notPositive'],
-    ['-1', 'validation.notPositive'],
-    ['0,125', 'validation.tooManyDecimals'],
+    ['', 'inputErrors.required'],
+    ['0', 'inputErrors.notPositive'],
+    ['-1', 'inputErrors.notPositive'],
+    ['0,125', 'inputErrors.tooManyDecimals'],
   ])('refuses "%s" with %s', (amount, expectedError) => {
     expect(parseProgressForm({amount}).errors).toEqual({amount: expectedError});
   });

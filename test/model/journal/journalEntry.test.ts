@@ -32,7 +32,7 @@ describe('parseJournalDraft', () => {
 
   it.each(['', ' \n '])('requires a body instead of %j', body => {
     expect(parseFields({title: 'Title', body}).errors).toEqual({
-      body: 'validation.required',
+      body: 'inputErrors.required',
     });
   });
 
@@ -44,7 +44,7 @@ describe('parseJournalDraft', () => {
 
   it('refuses a date in the future', () => {
     expect(parseFields({body: 'Text', date: '2027-01-11'}).errors).toEqual({
-      date: 'validation.futureDate',
+      date: 'inputErrors.futureDate',
     });
   });
 
@@ -77,14 +77,14 @@ describe('parseJournalDraft', () => {
     expect(
       parseFields({title: 'a'.repeat(201), body: 'a'.repeat(100_001)}).errors,
     ).toEqual({
-      title: 'validation.titleTooLong',
-      body: 'validation.bodyTooLong',
+      title: 'inputErrors.titleTooLong',
+      body: 'inputErrors.bodyTooLong',
     });
   });
 
   it('refuses a NUL character, at which the database would truncate the text', () => {
     expect(parseFields({body: 'Before\0after'}).errors).toEqual({
-      body: 'validation.nullCharacter',
+      body: 'inputErrors.nullCharacter',
     });
   });
 });

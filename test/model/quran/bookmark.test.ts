@@ -43,19 +43,19 @@ describe('checkBookmark', () => {
     [2, 142, 1],
   ])('rejects %i:%i in para %i', (surah, ayah, para) => {
     expect(checkBookmark(buildBookmark(para, surah, ayah))).toBe(
-      'validation.bookmarkOutsidePara',
+      'inputErrors.bookmarkOutsidePara',
     );
   });
 
   it.each([8, 0, -1])('rejects ayah %i of surah 1', ayah => {
     expect(checkBookmark(buildBookmark(1, 1, ayah))).toBe(
-      'validation.ayahOutOfRange',
+      'inputErrors.ayahOutOfRange',
     );
   });
 
   it('rejects an ayah without a surah', () => {
     expect(checkBookmark(buildBookmark(1, null, 5))).toBe(
-      'validation.ayahWithoutSurah',
+      'inputErrors.ayahWithoutSurah',
     );
   });
 
@@ -65,7 +65,7 @@ describe('checkBookmark', () => {
 
   it('rejects surah 2 without an ayah in para 4', () => {
     expect(checkBookmark(buildBookmark(4, 2))).toBe(
-      'validation.bookmarkOutsidePara',
+      'inputErrors.bookmarkOutsidePara',
     );
   });
 });

@@ -24,13 +24,13 @@ describe('parseReadingForm', () => {
   });
 
   it.each([
-    ['', 'validation.required'],
-    ['0', 'validation.notPositive'],
-    ['-2', 'validation.notPositive'],
-    ['604.01', 'validation.tooManyPages'],
-    ['12.505', 'validation.tooManyDecimals'],
-    ['1e3', 'validation.notANumber'],
-    ['1,2,3', 'validation.misplacedSeparator'],
+    ['', 'inputErrors.required'],
+    ['0', 'inputErrors.notPositive'],
+    ['-2', 'inputErrors.notPositive'],
+    ['604.01', 'inputErrors.tooManyPages'],
+    ['12.505', 'inputErrors.tooManyDecimals'],
+    ['1e3', 'inputErrors.notANumber'],
+    ['1,2,3', 'inputErrors.misplacedSeparator'],
   ])('refuses "%s" pages with %s', (pages, expectedError) => {
     const {errors} = parseReadingForm(
       {date: '2027-01-10', para: 3, pages},
@@ -46,7 +46,7 @@ describe('parseReadingForm', () => {
       '2027-01-10',
     );
 
-    expect(errors).toEqual({date: 'validation.futureDate'});
+    expect(errors).toEqual({date: 'inputErrors.futureDate'});
   });
 
   it('accepts the unchanged future date of a stored reading', () => {
@@ -73,11 +73,11 @@ describe('parseQuranGoalForm', () => {
   });
 
   it.each([
-    ['0', 'pages', 'validation.notPositive'],
-    ['0', 'paras', 'validation.notPositive'],
-    ['31', 'paras', 'validation.tooManyParas'],
-    ['605', 'pages', 'validation.tooManyPages'],
-    ['', 'pages', 'validation.required'],
+    ['0', 'pages', 'inputErrors.notPositive'],
+    ['0', 'paras', 'inputErrors.notPositive'],
+    ['31', 'paras', 'inputErrors.tooManyParas'],
+    ['605', 'pages', 'inputErrors.tooManyPages'],
+    ['', 'pages', 'inputErrors.required'],
   ])('refuses "%s" %s with %s', (dailyTarget, unit, expectedError) => {
     expect(parseQuranGoalForm({unit, dailyTarget}).errors).toEqual({
       dailyTarget: expectedError,
@@ -99,9 +99,9 @@ describe('parseBookmarkForm', () => {
   });
 
   it.each([
-    ['8', 'validation.ayahOutOfRange'],
-    ['2.5', 'validation.notWholeNumber'],
-    ['two', 'validation.notANumber'],
+    ['8', 'inputErrors.ayahOutOfRange'],
+    ['2.5', 'inputErrors.notWholeNumber'],
+    ['two', 'inputErrors.notANumber'],
   ])('refuses the ayah "%s" of surah 1 with %s', (ayah, expectedError) => {
     const {errors} = parseBookmarkForm(
       {bookmarkPara: 1, bookmarkSurah: 1, ayah},

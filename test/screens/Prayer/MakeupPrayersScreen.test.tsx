@@ -24,7 +24,7 @@ it('lists missed prayers oldest first, in the order of the day', async () => {
   });
 
   expect(listRowLabels()).toEqual([
-    'Made up, Isha, Wednesday, 1 May 2019',
+    'Made up, Isha, 1 May 2019',
     'Made up, Fajr, Yesterday',
     'Made up, Asr, Yesterday',
   ]);

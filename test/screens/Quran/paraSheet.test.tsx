@@ -28,9 +28,7 @@ const PARTLY_READ_RECORDS = {
 it("shows the para's traditional name and pages read", async () => {
   await openParaSheet('Para 2: In progress', {records: PARTLY_READ_RECORDS});
 
-  expect(
-    screen.getByRole('heading', {name: 'Para 2 · Sayaqul'}),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Sayaqul')).toBeOnTheScreen();
   expect(screen.getByText('8 of 20 pages')).toBeOnTheScreen();
 });
 

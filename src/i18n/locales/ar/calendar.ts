@@ -1,5 +1,6 @@
 export const calendar = {
   title: 'التقويم',
+  goToToday: 'الانتقال إلى اليوم',
   editPrayers: 'تعديل الصلوات',
   noFast: 'لم يُسجَّل صيام',
   noReading: 'لم تُسجَّل تلاوة',

@@ -5,13 +5,13 @@ import {common, tabs} from './common';
 import {dates} from './dates';
 import {fasting} from './fasting';
 import {goals} from './goals';
+import {inputErrors} from './inputErrors';
 import {journal} from './journal';
 import {prayer} from './prayer';
 import {quran} from './quran';
 import {about, location, settings} from './settings';
 import {errors, firstLaunch} from './startup';
 import {today} from './today';
-import {validation} from './validation';
 
 export default {
   about,
@@ -25,6 +25,7 @@ export default {
   fasting,
   firstLaunch,
   goals,
+  inputErrors,
   journal,
   location,
   prayer,
@@ -32,5 +33,4 @@ export default {
   settings,
   tabs,
   today,
-  validation,
 };

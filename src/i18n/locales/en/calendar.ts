@@ -1,5 +1,6 @@
 export const calendar = {
   title: 'Calendar',
+  goToToday: 'Go to today',
   editPrayers: 'Edit prayers',
   noFast: 'No fast recorded',
   noReading: 'No reading logged',

@@ -1,5 +1,6 @@
 export const calendar = {
   title: 'کیلنڈر',
+  goToToday: 'آج پر جائیں',
   editPrayers: 'نمازوں میں ترمیم کریں',
   noFast: 'کوئی روزہ درج نہیں',
   noReading: 'کوئی تلاوت درج نہیں',

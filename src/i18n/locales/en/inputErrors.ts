@@ -1,4 +1,4 @@
-export const validation = {
+export const inputErrors = {
   required: 'Please fill this in.',
   invalid: 'This value is not allowed.',
   invalidDate: 'This is not a valid date.',

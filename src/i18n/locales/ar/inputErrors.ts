@@ -1,4 +1,4 @@
-export const validation = {
+export const inputErrors = {
   required: 'هذا الحقل مطلوب.',
   invalid: 'هذه القيمة غير صالحة.',
   invalidDate: 'هذا التاريخ غير صالح.',

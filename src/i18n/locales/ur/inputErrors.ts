@@ -1,4 +1,4 @@
-export const validation = {
+export const inputErrors = {
   required: 'یہ خانہ بھرنا ضروری ہے۔',
   invalid: 'یہ اندراج درست نہیں۔',
   invalidDate: 'یہ تاریخ درست نہیں۔',
