@@ -3,7 +3,7 @@ import type {
   PositionResult,
 } from '../../src/services/LocationProvider';
 
-export const LAHORE_POSITION: PositionResult = {
+const LAHORE_POSITION: PositionResult = {
   status: 'located',
   coordinates: {latitude: 31.52, longitude: 74.36},
 };

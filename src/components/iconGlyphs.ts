@@ -8,7 +8,6 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
@@ -64,7 +63,6 @@ export const ICON_GLYPHS = {
   checkAll: CheckCheck,
   close: X,
   coins: Coins,
-  collapse: ChevronUp,
   dhuhr: Sun,
   dua: Sparkles,
   edit: PenLine,

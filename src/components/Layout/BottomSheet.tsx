@@ -46,9 +46,15 @@ const BottomSheet: React.FC<BottomSheetProps> = ({
       </RevealingScrollView>
       <View style={styles.footer}>
         <WriteErrorNotice />
-        {hasUndo && <UndoSnackbar />}
+
         {actions}
       </View>
+      {/* Over the content, which would otherwise move under the user's finger. */}
+      {hasUndo && (
+        <View style={styles.snackbar}>
+          <UndoSnackbar />
+        </View>
+      )}
       <DiscardGuard hasUnsavedChanges={() => isDirty} />
     </SheetFrame>
   );
@@ -61,6 +67,7 @@ const styles = StyleSheet.create({
     paddingTop: spacingScale.lg,
     paddingBottom: spacingScale.sm,
   },
+  snackbar: {position: 'absolute', start: 20, end: 20, bottom: spacingScale.sm},
   footer: {
     gap: spacingScale.sm,
     paddingHorizontal: 20,

@@ -110,7 +110,9 @@ const SheetFrame: React.FC<SheetFrameProps> = ({
             onPress={onClose}
           />
         </View>
-        {children}
+        <View style={[layoutStyles.shrink, isFullHeight && styles.fullHeight]}>
+          {children}
+        </View>
       </Animated.View>
     </KeyboardAvoidingView>
   );

@@ -11,7 +11,7 @@ import {withMessage} from '../recordValidation';
 import {checkBookmark} from './bookmark';
 import {MUSHAF_PAGE_COUNT, PARA_COUNT, SURAH_COUNT} from './quranTables';
 
-export const PARA_STATES = ['not_started', 'in_progress', 'complete'] as const;
+const PARA_STATES = ['not_started', 'in_progress', 'complete'] as const;
 export const QURAN_GOAL_UNITS = ['pages', 'paras'] as const;
 
 export type ParaState = (typeof PARA_STATES)[number];

@@ -111,7 +111,7 @@ const SCHEMA_MIGRATIONS: string[][] = [
   ],
 ];
 
-export const DATABASE_VERSION = SCHEMA_MIGRATIONS.length;
+const DATABASE_VERSION = SCHEMA_MIGRATIONS.length;
 
 export class NewerDatabaseError extends Error {
   constructor(version: number) {
