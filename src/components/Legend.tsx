@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacingScale.md,
+    paddingHorizontal: spacingScale.lg,
   },
   item: {flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs},
   dot: {width: 8, height: 8, borderRadius: radiusScale.full},

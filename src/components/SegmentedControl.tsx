@@ -25,7 +25,8 @@ const styles = StyleSheet.create({
     borderRadius: radiusScale.button,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     paddingHorizontal: spacingScale.xs,
     borderRadius: radiusScale.input,
   },

@@ -84,10 +84,7 @@ const MonthGrid: React.FC<MonthGridProps> = ({
           </AppText>
         </TouchTarget>
       </PeriodPager>
-      <View
-        aria-hidden
-        style={[styles.week, styles.weekdays]}
-        testID="weekday-row">
+      <View aria-hidden style={styles.weekdays} testID="weekday-row">
         {weeks[0].map(date => (
           <GridText
             key={date}
@@ -123,7 +120,12 @@ const MonthGrid: React.FC<MonthGridProps> = ({
 const styles = StyleSheet.create({
   grid: {gap: spacingScale.xs},
   week: {flexDirection: 'row', gap: spacingScale.xs},
-  weekdays: {paddingTop: spacingScale.xs},
+  // The names take the gaps between the columns too, which the longest Urdu one needs.
+  weekdays: {
+    flexDirection: 'row',
+    marginHorizontal: -spacingScale.xxs,
+    paddingTop: spacingScale.xs,
+  },
   column: {flex: 1, flexDirection: 'row'},
 });
 
