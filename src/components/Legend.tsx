@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: spacingScale.md,
-    paddingHorizontal: spacingScale.lg,
+    paddingHorizontal: spacingScale.xl,
   },
   item: {flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs},
   dot: {width: 8, height: 8, borderRadius: radiusScale.full},

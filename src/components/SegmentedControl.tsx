@@ -5,6 +5,9 @@ import {radiusScale, spacingScale} from '../utils/designTokens';
 import type {ChoiceProps} from './choiceOption';
 import RadioGroup from './RadioGroup';
 
+/** More segments than this share the width by the length of their labels. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
+
 const SegmentedControl = <Value extends string | number>(
   props: ChoiceProps<Value>,
 ): React.ReactNode => {
@@ -13,7 +16,10 @@ const SegmentedControl = <Value extends string | number>(
     <RadioGroup
       {...props}
       style={[styles.track, {backgroundColor: palette.background}]}
-      optionStyle={styles.segment}
+      optionStyle={[
+        styles.segment,
+        props.options.length <= MAX_EQUAL_SEGMENT_COUNT && styles.equalWidth,
+      ]}
     />
   );
 };
@@ -24,6 +30,7 @@ const styles = StyleSheet.create({
     padding: spacingScale.xxs,
     borderRadius: radiusScale.button,
   },
+  equalWidth: {flexBasis: 0},
   segment: {
     flexGrow: 1,
     flexShrink: 1,

@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
     minHeight: 72,
     paddingStart: 20,
     paddingEnd: spacingScale.sm,
-    paddingVertical: spacingScale.sm,
+    paddingVertical: spacingScale.md,
   },
 });
 

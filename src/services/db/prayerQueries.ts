@@ -17,6 +17,10 @@ export interface PrayerQueries {
   readMissedPrayerLogs(today: LocalDate, limit: number): PrayerLog[];
 }
 
+interface DayCountRow extends Omit<PrayerDayTally, 'prayedCount'> {
+  fardCount: number;
+}
+
 const IS_FARD = NIGHT_PRAYERS.map(prayer => `prayer <> '${prayer}'`).join(
   ' AND ',
 );
@@ -25,17 +29,22 @@ const PRAYER_ORDER = `instr('${FARD_PRAYERS.join()}', prayer)`;
 
 export function createPrayerQueries(driver: SqlDriver): PrayerQueries {
   return {
+    // Subtracting here spares SQLite a second status comparison for each log.
     readPrayerDayTallies: () =>
-      driver.execute<PrayerDayTally>(
-        `SELECT dayNumber, logCount, fardCount - missedCount AS prayedCount, missedCount
-         FROM (
-           SELECT unixepoch(date) / 86400 AS dayNumber,
-             count(*) AS logCount,
-             count(*) FILTER (WHERE ${IS_FARD}) AS fardCount,
-             count(*) FILTER (WHERE status = 'missed' AND ${IS_FARD}) AS missedCount
-           FROM prayerLogs GROUP BY date ORDER BY date
-         )`,
-      ),
+      driver
+        .execute<DayCountRow>(
+          `SELECT unixepoch(date) / 86400 AS dayNumber,
+           count(*) AS logCount,
+           count(*) FILTER (WHERE ${IS_FARD}) AS fardCount,
+           count(*) FILTER (WHERE status = 'missed' AND ${IS_FARD}) AS missedCount
+         FROM prayerLogs GROUP BY date ORDER BY date`,
+        )
+        .map(({dayNumber, logCount, fardCount, missedCount}) => ({
+          dayNumber,
+          logCount,
+          prayedCount: fardCount - missedCount,
+          missedCount,
+        })),
 
     readPrayerLogs: ({start, end}) =>
       queryRecords(
