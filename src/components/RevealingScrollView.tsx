@@ -26,11 +26,14 @@ const RevealingScrollView: React.FC<RevealingScrollViewProps> = ({
   const [viewportHeight, setViewportHeight] = useState(0);
 
   const context = useMemo((): RevealContextValue => {
-    const scrollToSpan = (top: number, bottom: number): void => {
-      // The top takes precedence when the span is taller than the viewport.
+    const scrollByEdgeOffsets = (
+      topOffset: number,
+      bottomOffset: number,
+    ): void => {
+      // The top takes precedence when the view is taller than the viewport.
       const distance = Math.min(
-        top - spacingScale.sm,
-        Math.max(bottom + spacingScale.sm - viewportHeight, 0),
+        topOffset - spacingScale.sm,
+        Math.max(bottomOffset + spacingScale.sm, 0),
       );
       if (distance !== 0) {
         scrollView.current?.scrollTo({
@@ -41,11 +44,16 @@ const RevealingScrollView: React.FC<RevealingScrollViewProps> = ({
     };
     return {
       viewportHeight,
+      // The viewport is measured anew, because a sheet grows before onLayout reports it.
       revealView: view =>
-        viewport.current?.measureInWindow((_viewportX, viewportY) =>
-          view.measureInWindow((_x, y, _width, height) =>
-            scrollToSpan(y - viewportY, y - viewportY + height),
-          ),
+        viewport.current?.measureInWindow(
+          (_frameX, frameY, _frameWidth, frameHeight) =>
+            view.measureInWindow((_x, y, _width, height) =>
+              scrollByEdgeOffsets(
+                y - frameY,
+                y + height - (frameY + frameHeight),
+              ),
+            ),
         ),
     };
   }, [viewportHeight, isMotionReduced]);

@@ -89,7 +89,7 @@ const TodayBanner: React.FC = () => {
 
 const styles = StyleSheet.create({
   content: {
-    minHeight: 200,
+    minHeight: 210,
     justifyContent: 'center',
     paddingTop: spacingScale.xs,
     paddingBottom: BANNER_OVERLAP + spacingScale.lg,
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    paddingBottom: BANNER_OVERLAP + spacingScale.md,
+    paddingBottom: BANNER_OVERLAP + spacingScale.lg + spacingScale.xxs,
   },
 });
 
