@@ -34,27 +34,27 @@ async function shareFile(
 }
 
 async function readDocument(
-  document: DocumentPickerResponse,
+  pickedFile: DocumentPickerResponse,
   maxByteCount: number,
 ): Promise<PickFileResult> {
-  if (document.size !== null && document.size > maxByteCount) {
+  if (pickedFile.size !== null && pickedFile.size > maxByteCount) {
     return {status: 'too_large'};
   }
 
   const [localCopy] = await keepLocalCopy({
-    files: [{uri: document.uri, fileName: LOCAL_COPY_FILE_NAME}],
+    files: [{uri: pickedFile.uri, fileName: LOCAL_COPY_FILE_NAME}],
     destination: 'cachesDirectory',
   });
   if (localCopy.status === 'error') {
     // Android reports an empty file as a copy error.
-    if (document.size === 0) {
+    if (pickedFile.size === 0) {
       return {status: 'picked', content: ''};
     }
     throw new Error(`keepLocalCopy failed: ${localCopy.copyError}`);
   }
 
   try {
-    // `document.size` is null when an Android document provider omits it.
+    // `pickedFile.size` is null when an Android document provider omits it.
     const {size} = await RNFS.stat(localCopy.localUri);
     if (size > maxByteCount) {
       return {status: 'too_large'};
@@ -69,8 +69,8 @@ async function readDocument(
 async function pickFile(maxByteCount: number): Promise<PickFileResult> {
   try {
     // Android can report JSON as application/octet-stream, so no type is excluded.
-    const [document] = await pick({type: types.allFiles});
-    return await readDocument(document, maxByteCount);
+    const [pickedFile] = await pick({type: types.allFiles});
+    return await readDocument(pickedFile, maxByteCount);
   } catch (error) {
     if (
       isErrorWithCode(error) &&
